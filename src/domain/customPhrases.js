@@ -1,0 +1,64 @@
+import {
+  countCharacters,
+  MAX_CUSTOM_PHRASE_COUNT,
+  MAX_TEXT_LENGTH,
+} from './limits';
+import { BUNDLED_PHRASES, getCustomPhraseKey } from './phraseCatalog';
+import { isSamePhraseText, normalizePhraseText } from './phraseText';
+
+/** A draft is a custom phrase in the editor; `id` is null until it is saved. */
+export function createDraft(textAr = '') {
+  return { id: null, textAr, category: 'mine', picture: null, recording: null };
+}
+
+export function findCustomPhrase(document, id) {
+  return document.customPhrases.find(phrase => phrase.id === id);
+}
+
+export function isPhraseLimitReached(customPhrases) {
+  return customPhrases.length >= MAX_CUSTOM_PHRASE_COUNT;
+}
+
+/** Returns the error code that prevents saving `draft`, or null. */
+export function validateDraft(draft, customPhrases) {
+  const text = normalizePhraseText(draft.textAr);
+  const hasSameText = phrase => isSamePhraseText(phrase.textAr, text);
+
+  if (draft.id === null && isPhraseLimitReached(customPhrases)) {
+    return 'phrase_limit_reached';
+  }
+  if (text === '') {
+    return 'text_blank';
+  }
+  if (countCharacters(text) > MAX_TEXT_LENGTH) {
+    return 'text_too_long';
+  }
+  if (customPhrases.filter(({ id }) => id !== draft.id).some(hasSameText)) {
+    return 'text_duplicate';
+  }
+  // Another category may repeat a bundled text, to give it a family voice.
+  const bundledInCategory = BUNDLED_PHRASES.filter(
+    ({ category }) => category === draft.category,
+  );
+  return bundledInCategory.some(hasSameText) ? 'text_bundled' : null;
+}
+
+/** Appends a new phrase; an edited one keeps its index, so tiles do not move. */
+export function upsertCustomPhrase(document, phrase) {
+  const customPhrases = findCustomPhrase(document, phrase.id)
+    ? document.customPhrases.map(row => (row.id === phrase.id ? phrase : row))
+    : [...document.customPhrases, phrase];
+  return { ...document, customPhrases };
+}
+
+/** Log entries remain, because each holds its own copy of the text. */
+export function deleteCustomPhrase(document, id) {
+  const phraseKey = getCustomPhraseKey(id);
+  return {
+    ...document,
+    customPhrases: document.customPhrases.filter(phrase => phrase.id !== id),
+    usageCounts: document.usageCounts.filter(
+      usage => usage.phraseKey !== phraseKey,
+    ),
+  };
+}
