@@ -1,0 +1,100 @@
+import { createFakeSpeaker } from '../../test/fakes/fakeSpeaker';
+import { createSpeaker } from './speaker';
+
+const CLIP_MESSAGE = {
+  text: 'أريد ماء',
+  audioSource: { uri: 'bn_water' },
+  speechRate: 'normal',
+};
+const TEXT_MESSAGE = { text: 'قهوة', audioSource: null, speechRate: 'normal' };
+
+let fake;
+let speaker;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  fake = createFakeSpeaker();
+  speaker = createSpeaker(fake);
+});
+
+async function speakToEnd(message) {
+  const result = speaker.speak(message);
+  await jest.runAllTimersAsync();
+  return result;
+}
+
+test('requests the clip before speak returns', () => {
+  speaker.speak(CLIP_MESSAGE);
+
+  expect(fake.openPlayerCount).toBe(1);
+});
+
+test('plays a bundled message from its clip alone', async () => {
+  const result = await speakToEnd(CLIP_MESSAGE);
+
+  expect(result).toMatchObject({ status: 'completed', engine: 'clip' });
+  expect(fake.calls).toEqual([
+    { engine: 'clip', audioSource: CLIP_MESSAGE.audioSource, rate: 1 },
+  ]);
+});
+
+test('reads a message without a clip in the device voice', async () => {
+  const result = await speakToEnd(TEXT_MESSAGE);
+
+  expect(result).toMatchObject({ status: 'completed', engine: 'voice' });
+  expect(fake.calls).toEqual([{ engine: 'voice', text: 'قهوة', rate: 1 }]);
+});
+
+test('plays a long recording to its end at the slow rate', async () => {
+  fake.setDurationMs(30000);
+
+  const result = await speakToEnd({ ...CLIP_MESSAGE, speechRate: 'slow' });
+
+  expect(result).toMatchObject({ status: 'completed', engine: 'clip' });
+});
+
+test('reports voice_missing without an Arabic voice', async () => {
+  fake.setVoiceInstalled(false);
+
+  const result = await speakToEnd(TEXT_MESSAGE);
+
+  expect(result).toEqual({ status: 'failed', errorCode: 'voice_missing' });
+});
+
+test('reports speech_failed when the installed voice fails', async () => {
+  fake.setSpeechFailure(true);
+
+  const result = await speakToEnd(TEXT_MESSAGE);
+
+  expect(result).toEqual({ status: 'failed', errorCode: 'speech_failed' });
+});
+
+test('reports clip_failed when no voice can replace the clip', async () => {
+  fake.setClipFailure(true);
+  fake.setVoiceInstalled(false);
+
+  const result = await speakToEnd(CLIP_MESSAGE);
+
+  expect(result).toEqual({ status: 'failed', errorCode: 'clip_failed' });
+});
+
+test('reports an interrupted message as cancelled, not failed', async () => {
+  fake.setVoiceInstalled(false);
+
+  const interruptedResult = speaker.speak(TEXT_MESSAGE);
+  await speakToEnd(CLIP_MESSAGE);
+
+  expect((await interruptedResult).status).toBe('cancelled');
+});
+
+test.each([
+  [0, true],
+  [2 / 15, true],
+  [3 / 16, false],
+  [1, false],
+  [null, false],
+])('at volume %p isVolumeLow resolves %p', async (volume, expected) => {
+  fake.setVolume(volume);
+
+  expect(await speaker.isVolumeLow()).toBe(expected);
+});
