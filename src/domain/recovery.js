@@ -1,0 +1,102 @@
+import { createDefaultDocument, parseDocument } from './documentSchema';
+
+/** Returns the rows of `phrases` whose id is not in `otherPhrases`. */
+export function excludePhrases(phrases, otherPhrases) {
+  const excludedIds = new Set(otherPhrases.map(phrase => phrase.id));
+  return phrases.filter(phrase => !excludedIds.has(phrase.id));
+}
+
+function parseSnapshot(text) {
+  if (text === null) {
+    return null;
+  }
+  const { status, document } = parseDocument(text);
+  return status === 'corrupt' || status === 'newer_version'
+    ? null
+    : { settings: document.settings, customPhrases: document.customPhrases };
+}
+
+/** Returns what `snapshot` holds and `document` lacks, or null. */
+function findLostData(snapshot, document) {
+  if (snapshot === null) {
+    return null;
+  }
+  const { settings } = snapshot;
+  const customPhrases = excludePhrases(
+    snapshot.customPhrases,
+    document.customPhrases,
+  );
+  const hasLostSetting = Object.keys(settings).some(
+    name => settings[name] !== document.settings[name],
+  );
+  return hasLostSetting || customPhrases.length > 0
+    ? { settings, customPhrases }
+    : null;
+}
+
+// The earlier settings win, because the later ones started from the defaults.
+function mergeSnapshots(earlier, later) {
+  if (earlier === null || later === null) {
+    return earlier ?? later;
+  }
+  return {
+    settings: earlier.settings,
+    customPhrases: [
+      ...excludePhrases(earlier.customPhrases, later.customPhrases),
+      ...later.customPhrases,
+    ],
+  };
+}
+
+function selectLossNotice({ status, hasSnapshot, lostData }) {
+  switch (status) {
+    case 'corrupt':
+      return 'data_reset';
+    case 'repaired':
+      return 'data_repaired';
+    case 'incomplete':
+      return lostData?.customPhrases.length > 0 ? 'data_repaired' : null;
+    case 'absent':
+      return hasSnapshot ? 'data_lost' : null;
+    default:
+      return null;
+  }
+}
+
+/**
+ * Decides what the app starts with. `snapshotTexts` is `{ latest, recoverable }`,
+ * or null if those files could not be read. An absent text is null.
+ */
+export function resolveStoredState(documentText, snapshotTexts) {
+  const { status, document } =
+    documentText === null
+      ? { status: 'absent', document: createDefaultDocument() }
+      : parseDocument(documentText);
+  const state = {
+    document,
+    notice: null,
+    isReadOnly: false,
+    recoverableSnapshot: null,
+  };
+
+  if (status === 'newer_version') {
+    return { ...state, notice: 'newer_version', isReadOnly: true };
+  }
+  if (snapshotTexts === null) {
+    // Unless the document is whole, the unread snapshot may be the only copy.
+    return status === 'valid'
+      ? state
+      : { ...state, notice: 'read_failed', isReadOnly: true };
+  }
+
+  const { latest, recoverable } = snapshotTexts;
+  const lostData =
+    status === 'valid' ? null : findLostData(parseSnapshot(latest), document);
+  const hasSnapshot = latest !== null;
+  const notice = selectLossNotice({ status, hasSnapshot, lostData });
+  const recoverableSnapshot = mergeSnapshots(
+    parseSnapshot(recoverable),
+    notice === null ? null : lostData,
+  );
+  return { ...state, notice, recoverableSnapshot };
+}

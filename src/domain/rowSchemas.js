@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+
+import { countCharacters, MAX_TEXT_LENGTH } from './limits';
+
+const ISO_TIMESTAMP_PREFIX = /^\d{4}-\d\d-\d\dT/;
+const MEDIA_FILE_NAME_PATTERN = /^[a-z0-9]{8,32}\.[a-z0-9]{2,4}$/;
+
+// One check instead of a pipe of actions: start-up runs it for 8,000 fields.
+function createStringSchema(isValid) {
+  return v.custom(input => typeof input === 'string' && isValid(input));
+}
+
+const nonEmptyString = createStringSchema(text => text !== '');
+const timestamp = createStringSchema(
+  text => ISO_TIMESTAMP_PREFIX.test(text) && !Number.isNaN(Date.parse(text)),
+);
+const phraseText = createStringSchema(
+  text =>
+    text.trim() !== '' &&
+    (text.length <= MAX_TEXT_LENGTH ||
+      countCharacters(text) <= MAX_TEXT_LENGTH),
+);
+const fileName = createStringSchema(text => MEDIA_FILE_NAME_PATTERN.test(text));
+const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+const picture = v.variant('type', [
+  v.object({ type: v.literal('photo'), fileName, byteCount: count }),
+  v.object({ type: v.literal('pictogram'), icon: nonEmptyString }),
+]);
+
+const recording = v.object({
+  fileName,
+  byteCount: count,
+  durationMs: v.pipe(v.number(), v.finite(), v.minValue(0)),
+});
+
+export const customPhraseSchema = v.object({
+  id: nonEmptyString,
+  textAr: phraseText,
+  category: v.picklist([
+    'basic_needs',
+    'feelings',
+    'body_parts',
+    'time',
+    'numbers',
+    'mine',
+  ]),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  picture: v.nullish(picture, null),
+  recording: v.nullish(recording, null),
+});
+
+export const usageCountSchema = v.object({
+  phraseKey: nonEmptyString,
+  count,
+  lastUsedAt: timestamp,
+});
+
+export const logEntrySchema = v.pipe(
+  v.object({
+    id: nonEmptyString,
+    spokenAt: timestamp,
+    source: v.picklist(['phrase', 'custom', 'pain', 'spell', 'yesno']),
+    text: nonEmptyString,
+    phraseKey: v.nullish(nonEmptyString, null),
+    painLevel: v.nullish(v.picklist([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]), null),
+  }),
+  v.check(entry => entry.source !== 'pain' || entry.painLevel !== null),
+);
