@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="launch_background">#131922</color>
+  <color name="accent">#00E592</color>
 </resources>

@@ -1,3 +1,3 @@
 <resources>
-  <string name="app_name">Nabra</string>
+  <string name="app_name">نبرة</string>
 </resources>
