@@ -31,7 +31,10 @@ export function createDocumentPersistence({ storage, files }) {
       readSnapshotTexts().catch(() => null),
     ]);
     const state = resolveStoredState(documentText, snapshotTexts);
-    saved = { snapshotText: snapshotTexts?.latest };
+    saved = {
+      hasDocument: documentText !== null,
+      snapshotText: snapshotTexts?.latest,
+    };
     if (state.notice === null) {
       saved.document = state.document;
       saved.recoverableSnapshot = state.recoverableSnapshot;
@@ -50,23 +53,25 @@ export function createDocumentPersistence({ storage, files }) {
     Object.assign(saved, { settings, customPhrases, snapshotText });
   }
 
-  async function write({ document, recoverableSnapshot }) {
-    if (document === saved.document) {
-      return;
-    }
-    // First, because the next two writes remove the evidence of a loss.
-    if (
-      recoverableSnapshot !== null &&
-      recoverableSnapshot !== saved.recoverableSnapshot
-    ) {
-      const text = serializeSnapshot(recoverableSnapshot);
+  async function writeRecoverableSnapshot(snapshot) {
+    if (snapshot !== null && snapshot !== saved.recoverableSnapshot) {
+      const text = serializeSnapshot(snapshot);
       await files.writeText(RECOVERABLE_SNAPSHOT_PATH, text);
-      saved.recoverableSnapshot = recoverableSnapshot;
+      saved.recoverableSnapshot = snapshot;
     }
-    await storage.setItem(DOCUMENT_KEY, JSON.stringify(document));
-    saved.document = document;
-    // The document is safe, and the next write tries the snapshot again.
-    await writeLatestSnapshot(document).catch(() => {});
+  }
+
+  async function write({ document, recoverableSnapshot }) {
+    // First, because the next two writes remove the evidence of a loss.
+    await writeRecoverableSnapshot(recoverableSnapshot);
+    if (document !== saved.document) {
+      await storage.setItem(DOCUMENT_KEY, JSON.stringify(document));
+      Object.assign(saved, { document, hasDocument: true });
+    }
+    if (saved.hasDocument) {
+      // The document is safe, and the next write tries the snapshot again.
+      await writeLatestSnapshot(document).catch(() => {});
+    }
   }
 
   function deleteRecoverableSnapshot() {

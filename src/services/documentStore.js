@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createDefaultDocument } from '../domain/documentSchema';
-import { listMediaFiles } from '../domain/mediaFiles';
+import { listPhraseMedia } from '../domain/phraseMedia';
 import { createDocumentPersistence } from './documentPersistence';
 
 export const READ_TIMEOUT_MS = 2000;
@@ -170,10 +170,10 @@ export function createDocumentStore({ storage, files }) {
     if (isReadOnly || !hasReadSnapshots) {
       return null;
     }
-    return listMediaFiles([
-      ...document.customPhrases,
-      ...(recoverableSnapshot?.customPhrases ?? []),
-    ]).map(media => media.fileName);
+    return document.customPhrases
+      .concat(recoverableSnapshot?.customPhrases ?? [])
+      .flatMap(listPhraseMedia)
+      .map(media => media.fileName);
   }
 
   return {

@@ -1,0 +1,68 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+
+import { ActionCard } from '../../components/ActionCard';
+import { AppText } from '../../components/AppText';
+import { BackupResultNotice } from '../../components/BackupResultNotice';
+import { Button } from '../../components/Button';
+import { CarerFrame } from '../../components/CarerFrame';
+import { InlineNotice } from '../../components/InlineNotice';
+import { SectionLabel } from '../../components/SectionLabel';
+import { useAppState } from '../../context/useAppState';
+import { strings } from '../../i18n/strings';
+import { ExportCard } from './ExportCard';
+import { RestoreDialog } from './RestoreDialog';
+import { TaskProgress } from './TaskProgress';
+import { useBackupTask } from './useBackupTask';
+
+// Progress is not a modal: iOS would close a share sheet along with it.
+function renderFooter({ progress, resultCode, cancelTask }) {
+  if (progress) {
+    return <TaskProgress {...progress} onCancel={cancelTask} />;
+  }
+  return resultCode && <BackupResultNotice resultCode={resultCode} />;
+}
+
+export function BackupScreen() {
+  const task = useBackupTask();
+  const isReadOnly = useAppState(state => state.isReadOnly);
+  const isDisabled = isReadOnly || Boolean(task.progress);
+
+  return (
+    <CarerFrame title={strings.backup.title} footer={renderFooter(task)}>
+      {isReadOnly && (
+        <InlineNotice tone="warning" text={strings.backup.readOnly} />
+      )}
+
+      <SectionLabel>{strings.backup.exportSection}</SectionLabel>
+      <ExportCard disabled={isDisabled} onExport={task.startExport} />
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        {strings.backup.privacy}
+      </AppText>
+
+      <SectionLabel>{strings.backup.importSection}</SectionLabel>
+      <ActionCard
+        Icon={ArchiveRestore}
+        title={strings.backup.importTitle}
+        subtitle={strings.backup.importHint}
+      >
+        <Button
+          testID="backup-import"
+          variant="tonal"
+          Icon={FolderOpen}
+          label={strings.backup.import}
+          disabled={isDisabled}
+          onPress={task.startImport}
+        />
+      </ActionCard>
+
+      {task.backupToConfirm && (
+        <RestoreDialog
+          backupFile={task.backupToConfirm}
+          onConfirm={task.acceptRestore}
+          onCancel={task.cancelTask}
+        />
+      )}
+    </CarerFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import styled from 'styled-components/native';
+
+import { BackupResultNotice } from '../../components/BackupResultNotice';
+import { Dialog } from '../../components/Dialog';
+import { ListRow } from '../../components/ListRow';
+import { useServices } from '../../context/ServicesContext';
+import { strings } from '../../i18n/strings';
+import { useConfirmedOperation } from './useConfirmedOperation';
+
+const NoticeArea = styled.View`
+  padding: 12px 12px 0;
+`;
+
+export function EraseEverythingRow() {
+  const { backup } = useServices();
+  const [resultCode, setResultCode] = useState(null);
+  const erase = useConfirmedOperation(backup.eraseEverything, setResultCode);
+  const labels = strings.storage.erase;
+
+  return (
+    <>
+      {/* The row ends the screen, so a notice below it would be out of view. */}
+      {resultCode && (
+        <NoticeArea>
+          <BackupResultNotice resultCode={resultCode} />
+        </NoticeArea>
+      )}
+      <ListRow
+        testID="settings-erase"
+        Icon={Trash}
+        tone="error"
+        title={labels.title}
+        subtitle={erase.isBusy ? labels.busy : labels.subtitle}
+        disabled={erase.isBusy}
+        onPress={erase.requestConfirmation}
+      />
+      <Dialog
+        isDestructive
+        Icon={Trash}
+        title={labels.confirmTitle}
+        message={labels.confirmMessage}
+        confirmLabel={labels.confirm}
+        {...erase.dialogProps}
+      />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { ZipPassThrough } from 'fflate';
+
+/** Small enough for an interpreter to checksum within about one frame. */
+export const CHUNK_BYTES = 128 * 1024;
+
+/** An incremental CRC-32, which fflate exposes only through a ZIP entry. */
+export function createChecksum() {
+  const entry = new ZipPassThrough('');
+  entry.ondata = () => {};
+  return {
+    update: bytes => entry.push(bytes),
+    digest() {
+      entry.push(new Uint8Array(0), true);
+      return new Uint32Array([entry.crc])[0];
+    },
+  };
+}

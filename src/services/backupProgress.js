@@ -1,0 +1,23 @@
+const MAX_BLOCKING_MS = 32;
+
+/**
+ * Returns `advance(byteCount)`, to await after each unit of work. It lets the
+ * screen draw and take touches, and it rejects once `signal` is aborted.
+ */
+export function startProgress(stage, totalByteCount, { onProgress, signal }) {
+  let doneByteCount = 0;
+  let lastYieldMs = Date.now();
+  onProgress({ stage, fraction: 0 });
+
+  return async function advance(byteCount) {
+    doneByteCount += byteCount;
+    if (Date.now() - lastYieldMs >= MAX_BLOCKING_MS) {
+      onProgress({ stage, fraction: doneByteCount / totalByteCount });
+      await new Promise(resolve => setTimeout(resolve, 0));
+      lastYieldMs = Date.now();
+    }
+    if (signal.aborted) {
+      throw new Error(`The signal was aborted during stage "${stage}".`);
+    }
+  };
+}
