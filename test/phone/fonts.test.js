@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { listFiles } from '../../scripts/phone/project';
+import { fonts } from '../../src/theme/theme';
+import {
+  readInfoPlist,
+  readPostScriptName,
+  readText,
+} from './support/nativeFiles';
+import { listBuildPhaseFiles } from './support/xcodeProject';
+
+describe.each(Object.values(fonts))('fontFamily %s', fontFamily => {
+  const fileName = `${fontFamily}.ttf`;
+
+  test('is the name of a file that Gradle copies to the Android assets', () => {
+    const [, fontDirectory] = readText('android/app/build.gradle').match(
+      /"copyFonts".*?from new File\(projectRoot, "(.+?)"\)/s,
+    );
+
+    expect(
+      listFiles(fontDirectory).map(filePath => path.basename(filePath)),
+    ).toContain(fileName);
+  });
+
+  test('is the PostScript name of a resource of the Xcode target', async () => {
+    const fontPath = listBuildPhaseFiles('Resources').find(filePath =>
+      filePath.endsWith(fileName),
+    );
+
+    expect(await readPostScriptName(fontPath)).toBe(fontFamily);
+  });
+
+  test('is registered in Info.plist', async () => {
+    const { UIAppFonts } = await readInfoPlist();
+
+    expect(UIAppFonts).toContain(fileName);
+  });
+});
