@@ -1,0 +1,39 @@
+export const LOG_FILTERS = ['all', 'phrase', 'pain', 'spell', 'yesno'];
+
+/** A custom phrase is listed and labelled as a phrase. */
+export function getEntryType({ source }) {
+  return source === 'custom' ? 'phrase' : source;
+}
+
+export function filterLog(log, filter) {
+  return filter === 'all'
+    ? log
+    : log.filter(entry => getEntryType(entry) === filter);
+}
+
+/**
+ * The stored order is the order of writing, which differs from the order of
+ * `spokenAt` after the device clock is set back.
+ */
+export function sortNewestFirst(log) {
+  return log
+    .map((entry, index) => ({ entry, index, time: Date.parse(entry.spokenAt) }))
+    .sort((a, b) => b.time - a.time || b.index - a.index)
+    .map(({ entry }) => entry);
+}
+
+/** Returns one `{ dayStart, data }` per local day, newest first. */
+export function groupLogByDay(log) {
+  const sections = [];
+  let section = null;
+
+  for (const entry of sortNewestFirst(log)) {
+    const time = Date.parse(entry.spokenAt);
+    if (section === null || time < section.dayStart) {
+      section = { dayStart: new Date(time).setHours(0, 0, 0, 0), data: [] };
+      sections.push(section);
+    }
+    section.data.push(entry);
+  }
+  return sections;
+}

@@ -1,0 +1,120 @@
+import { formatCount } from '../formatCount';
+import { formatDay, formatTime } from '../formatDate';
+
+// Staff without Arabic read this screen too, so its text has two languages.
+// Screen-reader labels are Arabic only.
+
+const ar = {
+  title: 'سجل الاستخدام',
+  filterGroup: 'نوع الرسائل',
+  filters: {
+    all: 'الكل',
+    phrase: 'عبارة',
+    pain: 'ألم',
+    spell: 'تهجئة',
+    yesno: 'نعم / لا',
+  },
+  today: 'اليوم',
+  yesterday: 'أمس',
+  formatEntryDetail: (date, source) => `${formatTime(date)}، ${source}`,
+  formatDeleteLabel: (text, date) => `حذف «${text}»، ${formatTime(date)}`,
+  clearAll: 'مسح الكل',
+  clearTitle: 'مسح السجل كله؟',
+  clearMessage: 'تُحذف كل الرسائل المسجّلة من هذا الجهاز، ولا يمكن التراجع.',
+  clearConfirm: 'مسح',
+  emptyTitle: 'لم يُنطق شيء بعد',
+  emptyHint: 'تظهر هنا كل رسالة منطوقة مع وقتها.',
+  noMatchTitle: 'لا رسائل من هذا النوع',
+  noMatchHint: 'في السجل رسائل من أنواع أخرى.',
+  showAll: 'عرض الكل',
+  recordingOff: 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.',
+  enableRecording: 'تشغيل التسجيل',
+  chart: {
+    title: 'الألم',
+    rangeGroup: 'مدة مخطط الألم',
+    ranges: { day: '24 ساعة', week: '7 أيام' },
+    now: 'الآن',
+    weekdays: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
+    latest: 'الأخير',
+    highest: 'الأعلى',
+    count: 'المرات',
+    formatEmpty: range => `لم تُذكر درجة ألم في آخر ${range}`,
+    formatSummary: (range, { count, latest, highest }) =>
+      `مخطط الألم في آخر ${range}. ذُكر الألم ${formatOccurrenceCount(count)}. ` +
+      `آخر درجة ${formatReading(latest)}. أعلى درجة ${formatReading(highest)}.`,
+  },
+};
+
+const en = {
+  title: 'Usage log',
+  filters: {
+    all: 'All',
+    phrase: 'Phrase',
+    pain: 'Pain',
+    spell: 'Spelled',
+    yesno: 'Yes / No',
+  },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  formatEntryDetail: (date, source) => `${formatTime(date, 'en')}, ${source}`,
+  clearAll: 'Clear all',
+  clearTitle: 'Clear the whole log? This cannot be undone.',
+  clearConfirm: 'Clear',
+  cancel: 'Cancel',
+  emptyTitle: 'Nothing spoken yet',
+  noMatchTitle: 'No messages of this type',
+  showAll: 'Show all',
+  recordingOff: 'Recording is off, so new messages are not added.',
+  enableRecording: 'Turn recording on',
+  chart: {
+    title: 'Pain',
+    ranges: { day: '24 hours', week: '7 days' },
+    now: 'Now',
+    weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+    latest: 'Latest',
+    highest: 'Highest',
+    count: 'Entries',
+    formatEmpty: range => `No pain level logged in the last ${range}`,
+  },
+};
+
+function formatOccurrenceCount(count) {
+  return formatCount(count, {
+    one: 'مرة واحدة',
+    two: 'مرتين',
+    few: 'مرات',
+    many: 'مرة',
+    other: 'مرة',
+  });
+}
+
+function formatReading({ level, time }) {
+  const date = new Date(time);
+  return `${level} من 10، ${formatDay(date)}، ${formatTime(date)}`;
+}
+
+/** The text of one of the chart geometry's `timeLabels`. */
+function formatTimeLabel({ time, isNow }, range, language) {
+  const { chart } = usageLog[language];
+  const date = new Date(time);
+  if (isNow) {
+    return chart.now;
+  }
+  return range === 'day'
+    ? formatTime(date, language).replace(':00', '')
+    : chart.weekdays[date.getDay()];
+}
+
+function formatDayHeading(dayStart, now, language) {
+  const getMidnight = dayOffset =>
+    new Date(now).setHours(24 * dayOffset, 0, 0, 0);
+  if (dayStart === getMidnight(0)) {
+    return usageLog[language].today;
+  }
+  if (dayStart === getMidnight(-1)) {
+    return usageLog[language].yesterday;
+  }
+  return formatDay(new Date(dayStart), language);
+}
+
+export const usageLog = { ar, en, formatDayHeading, formatTimeLabel };
