@@ -11,6 +11,8 @@ beforeEach(() => {
 
 /** Taps and library callbacks; `index` selects which pending item is hit. */
 function createScenario() {
+  // A timeout of the previous scenario would reach the shared adapters.
+  jest.clearAllTimers();
   const { speaker, sound, speech, startRequest } = createNativeSpeaker();
   const scenario = { sound, speech, requests: [], currentText: null };
   const voiceQueries = [];

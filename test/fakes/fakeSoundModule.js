@@ -35,8 +35,8 @@ export function createFakeSoundModule() {
       },
       failLoad() {
         player.isLoading = false;
-        playerPool.delete(key);
-        onLoad({ code: -1, message: 'resource not found' }, null);
+        // Android keeps a player that failed to decode in its pool.
+        onLoad({ what: 1, extra: -1004 }, null);
       },
       finishPlayback(isSuccessful = true) {
         // A released player sends no completion.
