@@ -51,7 +51,6 @@ export async function createFiles() {
         .map(path => path.slice(directory.length + 1)),
     readUriRange: async (uri, offset, byteCount) =>
       readBlobBytes((await fetchBlob(uri)).slice(offset, offset + byteCount)),
-    readUriBytes: async uri => readBlobBytes(await fetchBlob(uri)),
     async writeCacheFile(fileName, writeContent) {
       const parts = [];
       await writeContent(bytes => parts.push(new Blob([bytes])));

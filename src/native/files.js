@@ -93,8 +93,6 @@ export const files = {
     }
   },
 
-  readUriBytes: async uri => new File(uri).bytes(),
-
   /** Resolves the URI of a file filled by `writeContent(appendBytes)`. */
   async writeCacheFile(fileName, writeContent) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);

@@ -23,6 +23,7 @@ async function resolveResultCode(operation, failureCode, signal) {
  * code. A `task` is `{ signal, onProgress({ stage, fraction }) }`.
  */
 export function createBackup({
+  captionStore,
   documentStore,
   files,
   phraseLibrary,
@@ -108,6 +109,7 @@ export function createBackup({
   async function eraseEverything() {
     await documentStore.erase();
     spellingStore.clearAll();
+    captionStore.clear();
     await Promise.all([files.deleteAll(), files.clearCache()]);
     return 'erased';
   }

@@ -50,7 +50,6 @@ export function createFakeFiles() {
     listFiles: async directory => listNames(getUri(`${directory}/`)),
     readUriRange: async (uri, offset, byteCount) =>
       read(uri).slice(offset, offset + byteCount),
-    readUriBytes: async uri => read(uri).slice(),
     async writeCacheFile(fileName, writeContent) {
       const chunks = [];
       await writeContent(bytes => chunks.push(Buffer.from(bytes)));

@@ -1,0 +1,30 @@
+import { createTask } from '../../test/support/dataServices';
+import { startProgress } from './backupProgress';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('does not pause or report again during quick work', async () => {
+  const onProgress = jest.fn();
+  const advance = startProgress('verifying', 100, createTask({ onProgress }));
+
+  await advance(25);
+
+  expect(onProgress.mock.calls).toEqual([
+    [{ stage: 'verifying', fraction: 0 }],
+  ]);
+});
+
+test('reports the fraction done and yields to the event loop after slow work', () => {
+  const onProgress = jest.fn();
+  const advance = startProgress('verifying', 100, createTask({ onProgress }));
+
+  jest.advanceTimersByTime(50);
+  advance(25);
+
+  expect(onProgress).toHaveBeenLastCalledWith({
+    stage: 'verifying',
+    fraction: 0.25,
+  });
+  expect(jest.getTimerCount()).toBe(1);
+});
