@@ -22,7 +22,7 @@ export function sortNewestFirst(log) {
     .map(({ entry }) => entry);
 }
 
-/** Returns one `{ dayStart, data }` per local day, newest first. */
+/** Returns one `{ key, dayStart, data }` per local day, newest first. */
 export function groupLogByDay(log) {
   const sections = [];
   let section = null;
@@ -30,7 +30,8 @@ export function groupLogByDay(log) {
   for (const entry of sortNewestFirst(log)) {
     const time = Date.parse(entry.spokenAt);
     if (section === null || time < section.dayStart) {
-      section = { dayStart: new Date(time).setHours(0, 0, 0, 0), data: [] };
+      const dayStart = new Date(time).setHours(0, 0, 0, 0);
+      section = { key: String(dayStart), dayStart, data: [] };
       sections.push(section);
     }
     section.data.push(entry);

@@ -3,7 +3,7 @@ import { common } from './common';
 
 const ar = {
   title: 'تقرير التسليم',
-  pageSummary: 'صفحة واحدة بالعربية والإنجليزية، فيها:',
+  pageSummary: 'صفحة واحدة لمن يتسلّم الرعاية، بالعربية والإنجليزية',
   privacy: 'لا يغادر التقرير هذا الجهاز إلا بمشاركته أو طباعته.',
   emptyLog: 'السجل فارغ، فيعرض التقرير طريقة التواصل فقط.',
   print: 'طباعة',
@@ -26,6 +26,7 @@ const ar = {
     recordingOff: 'التسجيل متوقف، وقد تنقص هذه الصفحة رسائل أحدث.',
   },
   pain: 'درجات الألم المذكورة',
+  formatPainCount: count => `${common.formatMessageCount(count)} في آخر 7 أيام`,
   formatRange: range => `آخر ${range}`,
   timeDirection: 'من 1 إلى 10، والزمن من اليمين إلى اليسار',
   frequent: 'الأكثر تكرارًا',
@@ -41,7 +42,7 @@ const ar = {
 
 const en = {
   title: 'Handover report',
-  pageSummary: 'One page in Arabic and English, with:',
+  pageSummary: 'One page for the next carer, in Arabic and English',
   privacy: 'The report leaves this device only if you share or print it.',
   emptyLog:
     'The log is empty, so the report shows only how this person communicates.',

@@ -37,7 +37,6 @@ const ar = {
     weekdays: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
     latest: 'الأخير',
     highest: 'الأعلى',
-    count: 'المرات',
     formatEmpty: range => `لم تُذكر درجة ألم في آخر ${range}`,
     formatSummary: (range, { count, latest, highest }) =>
       `مخطط الألم في آخر ${range}. ذُكر الألم ${formatOccurrenceCount(count)}. ` +
@@ -73,7 +72,6 @@ const en = {
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
     latest: 'Latest',
     highest: 'Highest',
-    count: 'Entries',
     formatEmpty: range => `No pain level logged in the last ${range}`,
   },
 };

@@ -7,7 +7,7 @@ import { strings } from '../../i18n/strings';
 import { getPainColors } from '../../theme/palettes';
 
 const WIDTH = 320;
-const PLOT_HEIGHT = 116;
+const PLOT_HEIGHT = 134;
 const LABEL_LINE_HEIGHT = 13;
 const HEIGHT = PLOT_HEIGHT + 2 * LABEL_LINE_HEIGHT + 2;
 

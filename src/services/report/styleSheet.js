@@ -31,11 +31,11 @@ export function renderStyleSheet({ regular, bold }) {
   main {
     display: flex;
     flex-direction: column;
-    gap: 10px;
+    gap: 12px;
     width: ${SHEET_WIDTH}px;
     height: ${SHEET_HEIGHT}px;
     margin: 0 auto;
-    padding-top: 30px;
+    padding-top: 36px;
   }
   footer { margin-top: auto; padding-top: 4px; border-top: 1px solid ${colors.outline}; }
 

@@ -1,0 +1,34 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useMemo } from 'react';
+import { CarerFrame } from '../../components/CarerFrame';
+import { InlineNotice } from '../../components/InlineNotice';
+import { useAppState } from '../../context/useAppState';
+import { createReportContent } from '../../domain/reportContent';
+import { strings } from '../../i18n/strings';
+import { ReportActions } from './ReportActions';
+import { ReportOutline } from './ReportOutline';
+
+const { ar, en } = strings.report;
+
+export function ReportScreen() {
+  const document = useAppState(state => state.document);
+  const content = useMemo(
+    () => createReportContent(document, Date.now()),
+    [document],
+  );
+
+  return (
+    <CarerFrame
+      testID="report-screen"
+      title={ar.title}
+      titleEn={en.title}
+      footer={<ReportActions />}
+    >
+      <InlineNotice Icon={ShieldCheck} text={ar.privacy} textEn={en.privacy} />
+      {content.entryCount === 0 && (
+        <InlineNotice tone="warning" text={ar.emptyLog} textEn={en.emptyLog} />
+      )}
+      <ReportOutline content={content} />
+    </CarerFrame>
+  );
+}

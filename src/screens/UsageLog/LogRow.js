@@ -1,0 +1,100 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { EnglishLine } from '../../components/EnglishLine';
+import { IconBadge } from '../../components/IconBadge';
+import { IconButton } from '../../components/IconButton';
+import { Fill, Row } from '../../components/Stack';
+import { useServices } from '../../context/ServicesContext';
+import { useAppActions } from '../../context/useAppActions';
+import { getEntryType } from '../../domain/logSections';
+import { findEnglishText } from '../../domain/phraseCatalog';
+import { strings } from '../../i18n/strings';
+import { radii } from '../../theme/theme';
+import { PainChip } from './PainChip';
+
+const { ar, en } = strings.usageLog;
+
+const SOURCE_ICONS = {
+  phrase: MessageSquare,
+  custom: Star,
+  pain: Gauge,
+  spell: Keyboard,
+  yesno: CheckCheck,
+};
+
+// A virtualised list has no view around a section, so each row draws its own
+// part of the day's card.
+const Container = styled(Row)`
+  padding: 8px 0;
+  padding-start: 12px;
+  border: 1px solid ${({ theme }) => theme.colors.outline};
+  border-top-width: ${({ $isFirst }) => ($isFirst ? 1 : 0)}px;
+  border-radius: ${({ $isFirst, $isLast }) => {
+    const top = $isFirst ? radii.card : 0;
+    const bottom = $isLast ? radii.card : 0;
+    return `${top}px ${top}px ${bottom}px ${bottom}px`;
+  }};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Content = styled(Fill)`
+  margin-start: 12px;
+`;
+
+const Details = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 8px;
+`;
+
+export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
+  const { deleteLogEntry } = useAppActions();
+  const { report } = useServices();
+  const date = new Date(entry.spokenAt);
+  const entryType = getEntryType(entry);
+
+  function deleteEntry() {
+    deleteLogEntry(entry.id);
+    report.deleteCachedReports();
+  }
+
+  return (
+    <Container testID="log-entry" $isFirst={isFirst} $isLast={isLast}>
+      <IconBadge Icon={SOURCE_ICONS[entry.source]} />
+      <Content accessible>
+        <Row $gap={8}>
+          <Fill>
+            <AppText testID="log-text" variant="title">
+              {entry.text}
+            </AppText>
+            <EnglishLine color="onSurface">
+              {findEnglishText(entry)}
+            </EnglishLine>
+          </Fill>
+          {entryType === 'pain' && <PainChip level={entry.painLevel} />}
+        </Row>
+        <Details>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {ar.formatEntryDetail(date, ar.filters[entryType])}
+          </AppText>
+          <EnglishLine size={12}>
+            {en.formatEntryDetail(date, en.filters[entryType])}
+          </EnglishLine>
+        </Details>
+      </Content>
+      <IconButton
+        testID="log-delete"
+        Icon={Trash}
+        label={ar.formatDeleteLabel(entry.text, date)}
+        onPress={deleteEntry}
+      />
+    </Container>
+  );
+});

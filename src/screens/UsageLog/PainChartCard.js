@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { EnglishLine } from '../../components/EnglishLine';
+import { Fill, Row } from '../../components/Stack';
+import { PAIN_RANGES } from '../../domain/painReadings';
+import { strings } from '../../i18n/strings';
+import { PainChart, PLOT_HEIGHT } from './PainChart';
+
+const ar = strings.usageLog.ar.chart;
+const en = strings.usageLog.en.chart;
+
+const Container = styled(Card)`
+  gap: 4px;
+  padding: 12px;
+`;
+
+const Title = styled(Fill)`
+  margin-start: 4px;
+`;
+
+const Placeholder = styled.View`
+  min-height: ${PLOT_HEIGHT}px;
+  justify-content: center;
+`;
+
+export function PainChartCard({ painReadings, now }) {
+  const [range, setRange] = useState(
+    painReadings.day.length > 0 ? 'day' : 'week',
+  );
+  const readings = painReadings[range];
+
+  return (
+    <Container testID="pain-chart">
+      <Row>
+        <Title>
+          <AppText accessibilityRole="header" variant="title">
+            {ar.title}
+          </AppText>
+          <EnglishLine>{en.title}</EnglishLine>
+        </Title>
+        <Row
+          $gap={4}
+          accessibilityRole="radiogroup"
+          accessibilityLabel={ar.rangeGroup}
+        >
+          {PAIN_RANGES.map(option => (
+            <Chip
+              key={option}
+              label={ar.ranges[option]}
+              labelEn={en.ranges[option]}
+              isSelected={option === range}
+              onPress={() => setRange(option)}
+            />
+          ))}
+        </Row>
+      </Row>
+      {readings.length > 0 ? (
+        <PainChart readings={readings} range={range} now={now} />
+      ) : (
+        <Placeholder>
+          <AppText align="center">{ar.formatEmpty(ar.ranges[range])}</AppText>
+          <EnglishLine align="center">
+            {en.formatEmpty(en.ranges[range])}
+          </EnglishLine>
+        </Placeholder>
+      )}
+    </Container>
+  );
+}

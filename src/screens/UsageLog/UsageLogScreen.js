@@ -1,0 +1,51 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import History from 'lucide-react-native/icons/history';
+import { Button } from '../../components/Button';
+import { CarerFrame } from '../../components/CarerFrame';
+import { EmptyState } from '../../components/EmptyState';
+import { useAppState } from '../../context/useAppState';
+import { strings } from '../../i18n/strings';
+import { ClearLogButton } from './ClearLogButton';
+import { LogList } from './LogList';
+import { RecordingOffNotice } from './RecordingOffNotice';
+
+const { ar, en } = strings.usageLog;
+
+export function UsageLogScreen({ navigation }) {
+  const log = useAppState(state => state.document.log);
+  const isEmpty = log.length === 0;
+
+  return (
+    <CarerFrame
+      testID="usage-log-screen"
+      title={ar.title}
+      titleEn={en.title}
+      isScrollable={isEmpty}
+      action={!isEmpty && <ClearLogButton />}
+      footer={
+        <Button
+          testID="log-report"
+          variant="tonal"
+          Icon={FileText}
+          label={strings.report.ar.title}
+          labelEn={strings.report.en.title}
+          onPress={() => navigation.navigate('Report')}
+        />
+      }
+    >
+      {isEmpty ? (
+        <>
+          <RecordingOffNotice />
+          <EmptyState
+            Icon={History}
+            title={ar.emptyTitle}
+            titleEn={en.emptyTitle}
+            hint={ar.emptyHint}
+          />
+        </>
+      ) : (
+        <LogList log={log} />
+      )}
+    </CarerFrame>
+  );
+}
