@@ -11,6 +11,19 @@ export function createDraft(textAr = '') {
   return { id: null, textAr, category: 'mine', picture: null, recording: null };
 }
 
+function serializeDraft({ textAr, category, picture, recording }) {
+  return JSON.stringify([
+    normalizePhraseText(textAr),
+    category,
+    picture,
+    recording,
+  ]);
+}
+
+export function hasDraftChanged(draft, initialDraft) {
+  return serializeDraft(draft) !== serializeDraft(initialDraft);
+}
+
 export function findCustomPhrase(document, id) {
   return document.customPhrases.find(phrase => phrase.id === id);
 }
@@ -19,28 +32,27 @@ export function isPhraseLimitReached(customPhrases) {
   return customPhrases.length >= MAX_CUSTOM_PHRASE_COUNT;
 }
 
-/** Returns the error code that prevents saving `draft`, or null. */
-export function validateDraft(draft, customPhrases) {
+/** Returns the error code that prevents saving `draft.textAr`, or null. */
+export function validateDraftText(draft, customPhrases) {
   const text = normalizePhraseText(draft.textAr);
-  const hasSameText = phrase => isSamePhraseText(phrase.textAr, text);
-
-  if (draft.id === null && isPhraseLimitReached(customPhrases)) {
-    return 'phrase_limit_reached';
-  }
   if (text === '') {
     return 'text_blank';
   }
   if (countCharacters(text) > MAX_TEXT_LENGTH) {
     return 'text_too_long';
   }
-  if (customPhrases.filter(({ id }) => id !== draft.id).some(hasSameText)) {
+  const isDuplicate = customPhrases.some(
+    phrase => phrase.id !== draft.id && isSamePhraseText(phrase.textAr, text),
+  );
+  if (isDuplicate) {
     return 'text_duplicate';
   }
   // Another category may repeat a bundled text, to give it a family voice.
-  const bundledInCategory = BUNDLED_PHRASES.filter(
-    ({ category }) => category === draft.category,
+  const isBundled = BUNDLED_PHRASES.some(
+    phrase =>
+      phrase.category === draft.category && isSamePhraseText(phrase.text, text),
   );
-  return bundledInCategory.some(hasSameText) ? 'text_bundled' : null;
+  return isBundled ? 'text_bundled' : null;
 }
 
 /** Appends a new phrase; an edited one keeps its index, so tiles do not move. */

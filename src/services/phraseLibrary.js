@@ -2,10 +2,10 @@ import { nanoid } from 'nanoid';
 
 import {
   deleteCustomPhrase,
+  isPhraseLimitReached,
   upsertCustomPhrase,
-  validateDraft,
+  validateDraftText,
 } from '../domain/customPhrases';
-import { listPhraseMedia } from '../domain/phraseMedia';
 import { normalizePhraseText } from '../domain/phraseText';
 import { createMediaImporter } from './phraseLibraryImport';
 import { createMediaStore } from './phraseLibraryMedia';
@@ -24,18 +24,16 @@ export function createPhraseLibrary({
     pickers,
     speaker,
   });
+  let lastCommit = Promise.resolve();
 
   // Media is deleted only after the write, so a stored phrase never loses it.
   async function commitChange(applyChange) {
-    const { customPhrases, usageCounts } = documentStore.getState().document;
-    documentStore.update(applyChange);
-    if (!(await documentStore.flush())) {
-      documentStore.update(document => ({
-        ...document,
-        customPhrases,
-        usageCounts,
-      }));
-      return { errorCode: 'write_failed' };
+    try {
+      lastCommit = documentStore.commit(applyChange);
+      await lastCommit;
+    } catch {
+      const { isReadOnly } = documentStore.getState();
+      return { errorCode: isReadOnly ? 'storage_read_only' : 'write_failed' };
     }
     await mediaStore.deleteOrphanMedia();
     return { errorCode: null };
@@ -44,7 +42,10 @@ export function createPhraseLibrary({
   /** Resolves `{ errorCode }`, which is null once the phrase is stored. */
   async function savePhrase(draft) {
     const { customPhrases } = documentStore.getState().document;
-    const errorCode = validateDraft(draft, customPhrases);
+    if (draft.id === null && isPhraseLimitReached(customPhrases)) {
+      return { errorCode: 'phrase_limit_reached' };
+    }
+    const errorCode = validateDraftText(draft, customPhrases);
     if (errorCode) {
       return { errorCode };
     }
@@ -64,11 +65,10 @@ export function createPhraseLibrary({
     return commitChange(document => deleteCustomPhrase(document, id));
   }
 
-  /** Deletes the files imported for `draft` that no saved phrase uses. */
-  function releaseDraftMedia(draft) {
-    return mediaStore.releaseFiles(
-      listPhraseMedia(draft).map(({ fileName }) => fileName),
-    );
+  // The editor can close during a save, whose result decides if the file is kept.
+  async function releaseMedia(fileName) {
+    await Promise.allSettled([lastCommit]);
+    await mediaStore.releaseFile(fileName);
   }
 
   return {
@@ -76,7 +76,7 @@ export function createPhraseLibrary({
     deletePhrase,
     importPhoto: importer.importPhoto,
     importRecording: importer.importRecording,
-    releaseDraftMedia,
+    releaseMedia,
     getMediaUri: mediaStore.getMediaUri,
     deleteOrphanMedia: mediaStore.deleteOrphanMedia,
   };

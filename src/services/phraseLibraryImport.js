@@ -62,7 +62,7 @@ export function createMediaImporter({
       .then(Math.round, () => 0);
     const errorCode = validateDuration(durationMs, extension);
     if (errorCode) {
-      await mediaStore.releaseFiles([fileName]);
+      await mediaStore.releaseFile(fileName);
       return createFailure(errorCode);
     }
     return { status: 'imported', media: { fileName, byteCount, durationMs } };

@@ -1,14 +1,9 @@
-import { customAlphabet } from 'nanoid';
-
 import { listPhraseMedia } from '../domain/phraseMedia';
-
-const MEDIA_DIRECTORY = 'media';
-const createBaseName = customAlphabet(
-  '0123456789abcdefghijklmnopqrstuvwxyz',
-  20,
-);
-
-const getMediaPath = fileName => `${MEDIA_DIRECTORY}/${fileName}`;
+import {
+  createMediaFileName,
+  getMediaPath,
+  MEDIA_DIRECTORY,
+} from './mediaPaths';
 
 /** Owns the media directory. A file is "staged" while only a draft uses it. */
 export function createMediaStore({ documentStore, files }) {
@@ -25,25 +20,26 @@ export function createMediaStore({ documentStore, files }) {
     );
   }
 
-  /** Deletes those of `fileNames` that are staged and in no saved phrase. */
-  async function releaseFiles(fileNames) {
-    const savedFileNames = documentStore
-      .getState()
-      .document.customPhrases.flatMap(listPhraseMedia)
-      .map(({ fileName }) => fileName);
-    const released = fileNames.filter(name => stagedFileNames.has(name));
-    released.forEach(name => stagedFileNames.delete(name));
-    await deleteFiles(released.filter(name => !savedFileNames.includes(name)));
+  /** Ends a draft's use of a staged file, and deletes it unless it was saved. */
+  async function releaseFile(fileName) {
+    const wasStaged = stagedFileNames.delete(fileName);
+    const { customPhrases } = documentStore.getState().document;
+    const isSaved = customPhrases
+      .flatMap(listPhraseMedia)
+      .some(media => media.fileName === fileName);
+    if (wasStaged && !isSaved) {
+      await deleteFiles([fileName]);
+    }
   }
 
   async function stageFile(sourceUri, extension) {
-    const fileName = `${createBaseName()}.${extension}`;
+    const fileName = createMediaFileName(extension);
     stagedFileNames.add(fileName);
     try {
       await files.importFile(sourceUri, getMediaPath(fileName));
       return fileName;
     } catch (error) {
-      await releaseFiles([fileName]);
+      await releaseFile(fileName);
       throw error;
     }
   }
@@ -58,5 +54,5 @@ export function createMediaStore({ documentStore, files }) {
     await deleteFiles(fileNames.filter(name => !usedFileNames.has(name)));
   }
 
-  return { getMediaUri, stageFile, releaseFiles, deleteOrphanMedia };
+  return { getMediaUri, stageFile, releaseFile, deleteOrphanMedia };
 }

@@ -1,0 +1,104 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/Button';
+import { CarerFrame, useCarerContentStyle } from '../../components/CarerFrame';
+import { Dialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { InlineNotice } from '../../components/InlineNotice';
+import { Column } from '../../components/Stack';
+import { useServices } from '../../context/ServicesContext';
+import { useAppState } from '../../context/useAppState';
+import { isPhraseLimitReached } from '../../domain/customPhrases';
+import { strings } from '../../i18n/strings';
+import { PhraseListSummary } from './PhraseListSummary';
+import { PhraseRow } from './PhraseRow';
+
+const { list: labels, deletion, errors } = strings.phraseEditor;
+
+export function PhraseListScreen({ navigation }) {
+  const { phraseLibrary } = useServices();
+  const contentStyle = useCarerContentStyle();
+  const phrases = useAppState(state => state.document.customPhrases);
+  const newestFirstPhrases = useMemo(() => [...phrases].reverse(), [phrases]);
+  const [phraseToDelete, setPhraseToDelete] = useState(null);
+  const [deleteErrorCode, setDeleteErrorCode] = useState(null);
+  const isLimitReached = isPhraseLimitReached(phrases);
+
+  const openEditor = useCallback(
+    phrase => {
+      setDeleteErrorCode(null);
+      navigation.navigate('PhraseEditor', { phraseId: phrase?.id });
+    },
+    [navigation],
+  );
+
+  async function confirmDeletion() {
+    setPhraseToDelete(null);
+    const { errorCode } = await phraseLibrary.deletePhrase(phraseToDelete.id);
+    setDeleteErrorCode(errorCode);
+  }
+
+  const footer = (
+    <Column $gap={12}>
+      {deleteErrorCode && (
+        <InlineNotice tone="error" text={errors[deleteErrorCode]} />
+      )}
+      {isLimitReached && (
+        <InlineNotice tone="warning" text={errors.phrase_limit_reached} />
+      )}
+      <Button
+        testID="custom-list-add"
+        Icon={Plus}
+        label={labels.add}
+        disabled={isLimitReached}
+        onPress={() => openEditor(null)}
+      />
+    </Column>
+  );
+
+  return (
+    <CarerFrame
+      testID="custom-list-screen"
+      title={strings.common.categories.mine}
+      isScrollable={false}
+      footer={footer}
+    >
+      {phrases.length === 0 ? (
+        <EmptyState
+          Icon={Star}
+          title={labels.emptyTitle}
+          hint={labels.emptyHint}
+        />
+      ) : (
+        <FlatList
+          data={newestFirstPhrases}
+          contentContainerStyle={contentStyle}
+          windowSize={7}
+          ListHeaderComponent={<PhraseListSummary phrases={phrases} />}
+          renderItem={({ item }) => (
+            <PhraseRow
+              phrase={item}
+              onEdit={openEditor}
+              onDelete={setPhraseToDelete}
+            />
+          )}
+        />
+      )}
+      <Dialog
+        isVisible={phraseToDelete !== null}
+        isDestructive
+        Icon={Trash}
+        title={deletion.title}
+        message={
+          phraseToDelete && deletion.formatMessage(phraseToDelete.textAr)
+        }
+        confirmLabel={deletion.confirm}
+        onConfirm={confirmDeletion}
+        onCancel={() => setPhraseToDelete(null)}
+      />
+    </CarerFrame>
+  );
+}
