@@ -1,7 +1,7 @@
 const { createSvgDocument } = require('./svgDocument');
 
 const MAX_NUMBER = 10;
-const DIGIT_SPACING = 34;
+const DIGIT_SPACING = 33;
 const DOT_SPACING = 15.5;
 const DOTS_PER_ROW = 5;
 
@@ -14,7 +14,7 @@ function drawDigits(number) {
   return digits.map((digit, index) => {
     const x = 48 + getCenteredOffset(index, digits.length, DIGIT_SPACING);
     const hexCodePoint = digit.codePointAt(0).toString(16);
-    return `<use href="#glyph-${hexCodePoint}" transform="translate(${x} 29) scale(.58)" fill="#FFF"/>`;
+    return `<use href="#glyph-${hexCodePoint}" transform="translate(${x} 30) scale(.54)" fill="#FFF"/>`;
   });
 }
 

@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { listBodySources } = require('./bodySources');
 const emojiNames = require('./emojiNames.json');
 const { listNumberSources } = require('./numberSources');
 const { createSvgDocument } = require('./svgDocument');
@@ -41,6 +42,7 @@ function listPictogramSources() {
   const sources = [
     ...listDrawingSources(),
     ...listEmojiSources(),
+    ...listBodySources(),
     ...listNumberSources(),
   ];
   validateIconNames(sources.map(source => source.icon));

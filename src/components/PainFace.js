@@ -1,19 +1,18 @@
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 // One row per level, in viewBox units. A negative mouthArch is a smile. A
-// positive browSlope raises the inner end of each brow. Every level adds or
-// replaces a feature, so that adjacent faces differ in more than degree.
+// positive browSlope raises the inner end of each brow.
 const EXPRESSIONS = [
-  { eye: 'calm', browSlope: 0, mouthArch: -4, mouthGap: 0, creaseCount: 0 },
-  { eye: 'open', browSlope: 0, mouthArch: -2, mouthGap: 0, creaseCount: 0 },
-  { eye: 'open', browSlope: 1, mouthArch: 0, mouthGap: 0, creaseCount: 0 },
+  { eye: 'calm', browSlope: 0.5, mouthArch: -3.5, mouthGap: 0, creaseCount: 0 },
+  { eye: 'open', browSlope: 0.5, mouthArch: -2, mouthGap: 0, creaseCount: 0 },
+  { eye: 'open', browSlope: 1.5, mouthArch: 0, mouthGap: 0, creaseCount: 0 },
   { eye: 'open', browSlope: 3, mouthArch: 2.5, mouthGap: 0, creaseCount: 0 },
-  { eye: 'narrow', browSlope: 3, mouthArch: 4, mouthGap: 0, creaseCount: 1 },
-  { eye: 'closed', browSlope: 3.5, mouthArch: 6, mouthGap: 0, creaseCount: 1 },
-  { eye: 'closed', browSlope: 4, mouthArch: 6, mouthGap: 3, creaseCount: 1 },
-  { eye: 'tight', browSlope: -2, mouthArch: 4, mouthGap: 4.5, creaseCount: 1 },
-  { eye: 'tight', browSlope: -3, mouthArch: 5, mouthGap: 7, creaseCount: 2 },
-  { eye: 'tight', browSlope: -4, mouthArch: 7, mouthGap: 10, creaseCount: 3 },
+  { eye: 'narrow', browSlope: 3, mouthArch: 4, mouthGap: 0, creaseCount: 0 },
+  { eye: 'closed', browSlope: 3.5, mouthArch: 6, mouthGap: 0, creaseCount: 0 },
+  { eye: 'tight', browSlope: 3, mouthArch: 7, mouthGap: 0, creaseCount: 1 },
+  { eye: 'tight', browSlope: -1.5, mouthArch: 5, mouthGap: 3, creaseCount: 1 },
+  { eye: 'tight', browSlope: -3, mouthArch: 5, mouthGap: 6.5, creaseCount: 1 },
+  { eye: 'tight', browSlope: -4, mouthArch: 6, mouthGap: 11, creaseCount: 2 },
 ];
 
 const EYE_PATHS = {
@@ -24,11 +23,7 @@ const EYE_PATHS = {
   tight: 'M13 19L19.5 21.5L13 23.5',
 };
 
-const CREASE_PATHS = [
-  'M20 8.5Q22 7.8 24 7.8',
-  'M12 28Q9.5 30 10 32',
-  'M24 12v4',
-];
+const CREASE_PATHS = ['M20 8.5Q22 7.8 24 7.8', 'M24 12v4'];
 
 const MIRROR_TRANSFORM = 'translate(48 0) scale(-1 1)';
 
@@ -62,7 +57,7 @@ export function PainFace({ level, size, color }) {
         <Circle cx={24} cy={24} r={22} />
         <Path d={halfFacePath} />
         <Path d={halfFacePath} transform={MIRROR_TRANSFORM} />
-        <Path d={buildMouthPath(expression)} />
+        <Path d={buildMouthPath(expression)} fill={color} />
       </G>
     </Svg>
   );
