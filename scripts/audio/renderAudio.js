@@ -13,7 +13,7 @@ const { encodeClip } = require('./encodeClip');
 const { formatTranscription } = require('./phoneSet');
 const { synthesizeSpeech } = require('./synthesizeSpeech');
 const { transcribeText } = require('./transcribeText');
-const { verifyModel, writePatchedModel } = require('./voiceModel');
+const { disableGlobalVariance, verifyModel } = require('./voiceModel');
 
 function renderClips(voicePath, temporaryDirectory) {
   const clips = listClips(MESSAGES);
@@ -25,7 +25,8 @@ function renderClips(voicePath, temporaryDirectory) {
 
   const modelPath = path.join(temporaryDirectory, 'patched.htsvoice');
   const wavPath = path.join(temporaryDirectory, 'speech.wav');
-  writePatchedModel(voicePath, modelPath);
+  const modelBytes = disableGlobalVariance(fs.readFileSync(voicePath));
+  fs.writeFileSync(modelPath, modelBytes);
 
   for (const clip of pendingClips) {
     const { name, filePath, voice, phonesByWord } = clip;

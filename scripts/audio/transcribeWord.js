@@ -30,19 +30,33 @@ function isHamzatWasl(letters, index) {
   return precedesCluster && letters.slice(0, index).every(isProclitic);
 }
 
-function isSilent(letters, index) {
-  const { character, vowel } = letters[index];
+function isSilentFinalAlif(letters, index) {
   const previous = letters[index - 1];
-  const next = letters[index + 1];
-  if (isHamzatWasl(letters, index)) {
-    return true;
+  const followsPluralWaw = previous?.character === WAW && !previous.vowel;
+  return (
+    isAlif(letters[index].character) &&
+    index === letters.length - 1 &&
+    (previous?.hasTanwin || followsPluralWaw)
+  );
+}
+
+function isAssimilatedLam(letters, index) {
+  const { character, vowel } = letters[index];
+  if (character !== LAM || vowel || index === 0) {
+    return false;
   }
-  if (isAlif(character)) {
-    const followsPluralWaw = previous?.character === WAW && !previous.vowel;
-    return !next && (previous?.hasTanwin || followsPluralWaw);
-  }
-  const isAssimilatedLam = character === LAM && next?.hasShadda;
-  return !vowel && (isAssimilatedLam || character === TA_MARBUTA);
+  // After the preposition li, the article is written without its alif.
+  const isArticle =
+    isHamzatWasl(letters, index - 1) || letters[index - 1].character === LAM;
+  return isArticle && letters[index + 1]?.hasShadda;
+}
+
+function isSilent(letters, index) {
+  return (
+    isHamzatWasl(letters, index) ||
+    isSilentFinalAlif(letters, index) ||
+    isAssimilatedLam(letters, index)
+  );
 }
 
 function isVowelLengthener(letter, previousPhone) {
@@ -69,6 +83,9 @@ function assertVowelled(letter, word, { isPausal }) {
 }
 
 function transcribeLetter(letter) {
+  if (letter.character === TA_MARBUTA && !letter.vowel) {
+    return [];
+  }
   const symbol = CONSONANT_SYMBOLS[letter.character];
   const phones = [createConsonant(symbol, { isGeminate: letter.hasShadda })];
   if (letter.vowel) {

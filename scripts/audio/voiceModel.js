@@ -21,16 +21,16 @@ function verifyModel(voicePath) {
 }
 
 /**
- * Copies the model with global variance off, which on short clips exaggerates
- * level and pitch. hts_engine has no option for this: a weight of 0 flattens
+ * Returns `modelBytes` with global variance off: on short clips it exaggerates
+ * level and pitch. hts_engine has no option for this, as a weight of 0 flattens
  * the spectrum. latin1 preserves every byte of the binary sections.
  */
-function writePatchedModel(voicePath, outputPath) {
-  const patchedModel = fs
-    .readFileSync(voicePath, 'latin1')
+function disableGlobalVariance(modelBytes) {
+  const patchedModel = modelBytes
+    .toString('latin1')
     .replace('USE_GV[MCP]:1', 'USE_GV[MCP]:0')
     .replace('USE_GV[LF0]:1', 'USE_GV[LF0]:0');
-  fs.writeFileSync(outputPath, patchedModel, 'latin1');
+  return Buffer.from(patchedModel, 'latin1');
 }
 
-module.exports = { verifyModel, writePatchedModel };
+module.exports = { disableGlobalVariance, verifyModel };
