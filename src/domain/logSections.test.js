@@ -1,9 +1,9 @@
-import { createLogEntry, getLocalTime } from '../../test/support/logFixtures';
+import { createTimedEntry, getLocalTime } from '../../test/fixtures/logEntries';
 import { filterLog, groupLogByDay } from './logSections';
 
 describe('filterLog', () => {
   const SOURCES = ['phrase', 'custom', 'pain', 'spell', 'yesno'];
-  const log = SOURCES.map(source => createLogEntry({ source }));
+  const log = SOURCES.map(source => createTimedEntry({ source }));
 
   test.each([
     ['all', SOURCES],
@@ -24,8 +24,8 @@ describe('groupLogByDay', () => {
   });
 
   test('keeps the first and last minute of a local day in one section', () => {
-    const first = createLogEntry({ time: getLocalTime(8, 0, 0) });
-    const last = createLogEntry({ time: getLocalTime(8, 23, 59) });
+    const first = createTimedEntry({ time: getLocalTime(8, 0, 0) });
+    const last = createTimedEntry({ time: getLocalTime(8, 23, 59) });
 
     expect(groupLogByDay([first, last])).toMatchObject([
       { dayStart: getLocalTime(8, 0), data: [last, first] },
@@ -33,8 +33,8 @@ describe('groupLogByDay', () => {
   });
 
   test('starts a new section at local midnight, newest first', () => {
-    const before = createLogEntry({ time: getLocalTime(9, 0) - 1 });
-    const after = createLogEntry({ time: getLocalTime(9, 0) });
+    const before = createTimedEntry({ time: getLocalTime(9, 0) - 1 });
+    const after = createTimedEntry({ time: getLocalTime(9, 0) });
 
     expect(groupLogByDay([before, after])).toMatchObject([
       { data: [after] },
@@ -43,14 +43,14 @@ describe('groupLogByDay', () => {
   });
 
   test('lists the later-written of two simultaneous entries first', () => {
-    const log = [createLogEntry(), createLogEntry()];
+    const log = [createTimedEntry(), createTimedEntry()];
 
     expect(groupLogByDay(log)[0].data).toEqual([log[1], log[0]]);
   });
 
   test('lists each day once after the clock was set back', () => {
     const log = [9, 8, 9].map(day =>
-      createLogEntry({ time: getLocalTime(day, 10) }),
+      createTimedEntry({ time: getLocalTime(day, 10) }),
     );
 
     expect(groupLogByDay(log).map(section => section.data.length)).toEqual([
@@ -59,8 +59,8 @@ describe('groupLogByDay', () => {
   });
 
   test('orders timestamps with a UTC offset by their instant', () => {
-    const earlier = createLogEntry({ spokenAt: '2027-01-09T12:20:00+03:00' });
-    const later = createLogEntry({ spokenAt: '2027-01-09T09:21:00Z' });
+    const earlier = createTimedEntry({ spokenAt: '2027-01-09T12:20:00+03:00' });
+    const later = createTimedEntry({ spokenAt: '2027-01-09T09:21:00Z' });
 
     expect(groupLogByDay([later, earlier])[0].data).toEqual([later, earlier]);
   });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getLocalTime, HOUR_MS, NOW } from '../../test/support/logFixtures';
+import { getLocalTime, HOUR_MS, NOW } from '../../test/fixtures/logEntries';
 import { computePainChartGeometry, MARKER_RADIUS } from './painChartGeometry';
 
 const WIDTH = 339;

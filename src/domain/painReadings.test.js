@@ -1,9 +1,9 @@
 import {
-  createLogEntry,
+  createTimedEntry,
   createPainEntry,
   HOUR_MS,
   NOW,
-} from '../../test/support/logFixtures';
+} from '../../test/fixtures/logEntries';
 import { selectPainReadings, summarizePainReadings } from './painReadings';
 
 describe('selectPainReadings', () => {
@@ -23,7 +23,7 @@ describe('selectPainReadings', () => {
   });
 
   test('ignores entries from other sources', () => {
-    expect(selectPainReadings([createLogEntry()], NOW).week).toEqual([]);
+    expect(selectPainReadings([createTimedEntry()], NOW).week).toEqual([]);
   });
 
   test('ignores an entry dated after now', () => {

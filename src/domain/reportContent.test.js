@@ -1,8 +1,8 @@
 import {
-  createLogEntry,
+  createTimedEntry,
   createPainEntry,
   NOW,
-} from '../../test/support/logFixtures';
+} from '../../test/fixtures/logEntries';
 import { DEFAULT_SETTINGS } from './documentSchema';
 import { createReportContent } from './reportContent';
 
@@ -14,7 +14,7 @@ function createContent({ settings, log = [] }) {
 }
 
 function createLog(texts) {
-  return texts.map(text => createLogEntry({ text }));
+  return texts.map(text => createTimedEntry({ text }));
 }
 
 function listFrequencies(log) {
@@ -57,7 +57,7 @@ test('ranks the more recent of two equally frequent messages first', () => {
 test('leaves answers and pain levels out of the frequent messages', () => {
   const log = [
     createPainEntry(4),
-    createLogEntry({ source: 'yesno', text: 'نعم' }),
+    createTimedEntry({ source: 'yesno', text: 'نعم' }),
   ];
 
   expect(listFrequencies(log)).toEqual([]);

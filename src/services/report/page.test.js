@@ -1,9 +1,9 @@
 import {
-  createLogEntry,
+  createTimedEntry,
   createPainEntry,
   getLocalTime,
   NOW,
-} from '../../../test/support/logFixtures';
+} from '../../../test/fixtures/logEntries';
 import { DEFAULT_SETTINGS } from '../../domain/documentSchema';
 import { createReportContent } from '../../domain/reportContent';
 import { renderPage } from './page';
@@ -22,22 +22,22 @@ test('dates the page in Arabic and English', () => {
 
 test('states how many messages the log holds, and since when', () => {
   const html = renderLog([
-    createLogEntry({ time: getLocalTime(2, 9) }),
-    createLogEntry(),
+    createTimedEntry({ time: getLocalTime(2, 9) }),
+    createTimedEntry(),
   ]);
 
   expect(html).toContain('في السجل رسالتان منذ 2 يناير 2027.');
 });
 
 test('adds the English of a bundled message', () => {
-  expect(renderLog([createLogEntry({ text: 'أريد ماء' })])).toContain(
+  expect(renderLog([createTimedEntry({ text: 'أريد ماء' })])).toContain(
     'I want water',
   );
 });
 
 test("escapes markup in a user's text", () => {
   const html = renderLog([
-    createLogEntry({ text: '</bdi><img src="x"> & $&' }),
+    createTimedEntry({ text: '</bdi><img src="x"> & $&' }),
   ]);
 
   expect(html).toContain(
@@ -58,7 +58,7 @@ test('replaces the 24-hour chart with a sentence when the pain is older', () => 
 });
 
 test('replaces both charts with a sentence when no pain was logged', () => {
-  const html = renderLog([createLogEntry()]);
+  const html = renderLog([createTimedEntry()]);
 
   expect(html).not.toContain('<svg');
   expect(html).toContain('No pain level logged in the last 7 days');

@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { createTimedEntry, getLocalTime } from '../fixtures/logEntries';
+import { advanceTime, pressButton } from '../support/interactions';
+import { listTexts, renderUsageLog } from '../support/usageLog';
+
+const LOG = [
+  createTimedEntry({
+    source: 'spell',
+    text: 'قهوة',
+    time: getLocalTime(9, 9, 30),
+  }),
+  createTimedEntry({ text: 'أريد ماء', time: getLocalTime(9, 10, 15) }),
+];
+const DELETE_WATER_LABEL = 'حذف «أريد ماء»، 10:15 ص';
+const RECORDING_OFF_TEXT = 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.';
+
+async function readStoredDocument(storage) {
+  await advanceTime(1000);
+  return storage.getStoredDocument();
+}
+
+async function clearAll() {
+  await pressButton('مسح الكل');
+  await pressButton('مسح');
+}
+
+describe('deleting a row', () => {
+  test('removes only that row', async () => {
+    const { storage } = await renderUsageLog(LOG);
+
+    await pressButton(DELETE_WATER_LABEL);
+
+    expect(listTexts('log-text')).toEqual(['قهوة']);
+    expect((await readStoredDocument(storage)).log).toEqual([LOG[0]]);
+  });
+
+  test('deletes a cached report, which may quote the row', async () => {
+    const { files } = await renderUsageLog(LOG);
+    files.addCachedFile('Sharing/report.pdf', 'أريد ماء');
+
+    await pressButton(DELETE_WATER_LABEL);
+
+    expect(files.listCachedNames()).toEqual([]);
+  });
+});
+
+describe('clear all', () => {
+  test('empties the log after confirmation', async () => {
+    const { storage } = await renderUsageLog(LOG);
+
+    await clearAll();
+
+    expect(screen.getByText('لم يُنطق شيء بعد')).toBeOnTheScreen();
+    expect((await readStoredDocument(storage)).log).toEqual([]);
+  });
+
+  test('keeps the log when the carer cancels', async () => {
+    await renderUsageLog(LOG);
+
+    await pressButton('مسح الكل');
+    await pressButton('إلغاء');
+
+    expect(listTexts('log-text')).toEqual(['أريد ماء', 'قهوة']);
+  });
+
+  test('deletes cached reports', async () => {
+    const { files } = await renderUsageLog(LOG);
+    files.addCachedFile('Sharing/report.pdf', 'أريد ماء');
+
+    await clearAll();
+
+    expect(files.listCachedNames()).toEqual([]);
+  });
+
+  test('is not offered for an empty log', async () => {
+    await renderUsageLog([]);
+
+    expect(screen.queryByRole('button', { name: 'مسح الكل' })).toBeNull();
+  });
+});
+
+describe('with recording off', () => {
+  test('says so when the log is empty', async () => {
+    await renderUsageLog([], { logEnabled: false });
+
+    expect(screen.getByText(RECORDING_OFF_TEXT)).toBeOnTheScreen();
+  });
+
+  test('says so above the earlier entries', async () => {
+    await renderUsageLog(LOG, { logEnabled: false });
+
+    expect(screen.getByText(RECORDING_OFF_TEXT)).toBeOnTheScreen();
+    expect(listTexts('log-text')).toHaveLength(2);
+  });
+
+  test('turns recording on from the notice', async () => {
+    const { storage } = await renderUsageLog([], { logEnabled: false });
+
+    await pressButton('تشغيل التسجيل');
+
+    expect(screen.queryByText(RECORDING_OFF_TEXT)).toBeNull();
+    expect((await readStoredDocument(storage)).settings.logEnabled).toBe(true);
+  });
+});

@@ -1,0 +1,123 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import { createLogEntry, createRows } from '../fixtures/documents';
+import { openApp, openSettings, tapControls } from './support/app';
+
+const MARKUP_TEXT = '<img src="picture.png"><b>& نعم';
+
+const WIDEST_TEXTS = ['ش', 'W', '😀', '﷽', 'ص', 'م', '@', 'س'].map(character =>
+  character.repeat(80),
+);
+
+// Every note of the page's first section at once.
+const FULLEST_SETTINGS = {
+  oneHanded: true,
+  fontStep: 5,
+  speechRate: 'slow',
+  logEnabled: false,
+};
+
+function createFullLog() {
+  return createRows(1000, id => {
+    const index = Number(id);
+    const spokenAt = new Date(
+      Date.now() - (1000 - index) * 60000,
+    ).toISOString();
+    return index < 200
+      ? createLogEntry(id, {
+          spokenAt,
+          source: 'pain',
+          painLevel: 1 + (index % 10),
+        })
+      : createLogEntry(id, {
+          spokenAt,
+          source: 'spell',
+          text: WIDEST_TEXTS[index % WIDEST_TEXTS.length],
+        });
+  });
+}
+
+async function openReportScreen(page, log, settings) {
+  await openApp(page, { document: { log }, settings });
+  await openSettings(page);
+  await tapControls(page, 'settings-log', 'log-report');
+}
+
+/** Taps Print, and opens the document sent to the print dialog in a new tab. */
+async function openPrintedPage(page, log, settings) {
+  await page.addInitScript(() => {
+    window.print = () => {
+      window.top.printedHtml = window.frameElement.srcdoc;
+    };
+  });
+  await openReportScreen(page, log, settings);
+  await tapControls(page, 'report-print');
+  const html = await page.waitForFunction(() => window.printedHtml);
+
+  const printedPage = await page.context().newPage();
+  await printedPage.setContent(await html.jsonValue());
+  await printedPage.evaluate(() => document.fonts.ready);
+  return printedPage;
+}
+
+async function countPdfPages(printedPage, format) {
+  const pdf = await printedPage.pdf({ format });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
+test('prints the fullest report whole on one A4 or Letter page', async ({
+  page,
+}) => {
+  const printedPage = await openPrintedPage(
+    page,
+    createFullLog(),
+    FULLEST_SETTINGS,
+  );
+  const overflow = await printedPage
+    .getByRole('main')
+    .evaluate(sheet => [
+      sheet.scrollWidth - sheet.clientWidth,
+      sheet.scrollHeight - sheet.clientHeight,
+    ]);
+
+  await expect(printedPage.getByRole('listitem')).toHaveCount(16);
+  expect(overflow).toEqual([0, 0]);
+  expect(await countPdfPages(printedPage, 'A4')).toBe(1);
+  expect(await countPdfPages(printedPage, 'Letter')).toBe(1);
+});
+
+test('prints markup in a message as text', async ({ page }) => {
+  const printedPage = await openPrintedPage(page, [
+    createLogEntry('1', { text: MARKUP_TEXT }),
+  ]);
+
+  await expect(printedPage.locator('bdi')).toHaveText([
+    MARKUP_TEXT,
+    MARKUP_TEXT,
+  ]);
+});
+
+test('loads both font weights without a request', async ({ page }) => {
+  const printedPage = await openPrintedPage(page, []);
+
+  const resources = await printedPage.evaluate(() => ({
+    fontStatuses: [...document.fonts].map(font => font.status),
+    requestCount: performance.getEntriesByType('resource').length,
+  }));
+
+  expect(resources).toEqual({
+    fontStatuses: ['loaded', 'loaded'],
+    requestCount: 0,
+  });
+});
+
+test('downloads a PDF when the carer shares the report', async ({ page }) => {
+  await openReportScreen(page, [createLogEntry('1')]);
+  const downloadEvent = page.waitForEvent('download');
+
+  await tapControls(page, 'report-share');
+
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toBe('nabra-handover-report.pdf');
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+});
