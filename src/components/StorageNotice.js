@@ -16,7 +16,7 @@ import { IconButton } from './IconButton';
 import { Fill, Row } from './Stack';
 
 // The header stays uncovered: it has the spoken text and the gear.
-const HEADER_CLEARANCE = 72;
+const HEADER_CLEARANCE = 64;
 const SLIDE_DURATION_MS = 200;
 const LOSS_NOTICES = ['data_reset', 'data_lost', 'data_repaired'];
 
