@@ -76,9 +76,10 @@ export function PhraseEditorScreen({ navigation, route }) {
       title={draft.id ? labels.editTitle : labels.newTitle}
       footer={
         <EditorFooter
+          isOpenedBySpeaker={isOpenedBySpeaker}
           errorCode={saveErrorCode}
           isSaving={runningTask === 'save' || isSaved}
-          isImporting={runningTask !== null}
+          canSave={runningTask === null}
           onSave={submitDraft}
           onCancel={() => navigation.goBack()}
         />

@@ -1,0 +1,25 @@
+import Check from 'lucide-react-native/icons/check';
+import { strings } from '../../i18n/strings';
+import { ButtonRow, RowButton } from './ButtonRow';
+
+export function CarerActions({ canSave, isSaving, onSave, onCancel }) {
+  return (
+    <ButtonRow>
+      <RowButton
+        testID="editor-cancel"
+        variant="neutral"
+        label={strings.common.cancel}
+        disabled={isSaving}
+        onPress={onCancel}
+      />
+      <RowButton
+        testID="editor-save"
+        Icon={Check}
+        label={strings.phraseEditor.save}
+        isBusy={isSaving}
+        disabled={!canSave}
+        onPress={onSave}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomPhrase, createRows } from '../fixtures/documents';
+import {
+  advanceTime,
+  pressElement,
+  pressTestId,
+} from '../support/interactions';
+import { getStoredPhrases } from '../support/phraseScreens';
+import { renderApp } from '../support/renderApp';
+
+async function renderEditorFromBoard(document) {
+  const app = await renderApp({ document });
+  for (const testID of ['home-spell', 'letter-أ', 'letter-خ', 'spell-save']) {
+    await pressTestId(testID);
+    await advanceTime(500);
+  }
+  return app;
+}
+
+test('Save stores the spelled text and returns to the board', async () => {
+  const app = await renderEditorFromBoard();
+
+  await pressTestId('editor-save');
+
+  expect(getStoredPhrases(app)).toMatchObject([
+    { textAr: 'أخ', category: 'mine' },
+  ]);
+  expect(screen.getByTestId('spell-speak')).toBeOnTheScreen();
+});
+
+test('Cancel returns to the board with the strip intact', async () => {
+  await renderEditorFromBoard();
+
+  await pressTestId('editor-cancel');
+
+  expect(screen.getByTestId('spell-text')).toHaveTextContent(/أخ/);
+});
+
+test('offers no system picker and no other carer screen', async () => {
+  await renderEditorFromBoard();
+
+  const labels = screen
+    .getAllByRole('button')
+    .map(({ props }) => props.accessibilityLabel);
+
+  expect(labels).toEqual(['رجوع', 'اختيار رمز', 'استماع', 'إلغاء', 'حفظ']);
+});
+
+test('a double tap on Save does not say No on the board underneath', async () => {
+  const { speaker } = await renderEditorFromBoard();
+  const position = { originY: 760 };
+
+  await pressElement(screen.getByTestId('editor-save'), position);
+  await advanceTime(200);
+  await pressElement(screen.getByTestId('toolbar-no'), position);
+
+  expect(speaker.calls).toEqual([]);
+});
+
+test('Save names the limit when 500 phrases exist', async () => {
+  await renderEditorFromBoard({
+    customPhrases: createRows(500, createCustomPhrase),
+  });
+
+  await pressTestId('editor-save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/500 عبارة/);
+});

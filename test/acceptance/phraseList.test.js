@@ -1,0 +1,105 @@
+import { screen, within } from '@testing-library/react-native';
+import {
+  createCustomPhrase,
+  createLogEntry,
+  createRecordedPhrase,
+  createRows,
+} from '../fixtures/documents';
+import { getButton, pressButton, pressTestId } from '../support/interactions';
+import { getStoredPhrases, renderPhraseList } from '../support/phraseScreens';
+
+const PHRASE = { ...createRecordedPhrase('1', 1024), category: 'feelings' };
+
+async function deletePhrase({ textAr }) {
+  await pressButton(`حذف: ${textAr}`);
+  await pressTestId('dialog-confirm');
+}
+
+test('shows an empty state without custom phrases', async () => {
+  await renderPhraseList();
+
+  expect(screen.getByText('لا توجد عبارات خاصة بعد')).toBeOnTheScreen();
+});
+
+test('lists the newest phrase first, with its category and recording badge', async () => {
+  await renderPhraseList([createCustomPhrase('0'), PHRASE]);
+
+  const [newestRow, oldestRow] = screen.getAllByTestId('custom-list-row');
+
+  expect(newestRow).toHaveTextContent(/عبارة 1.*مشاعري.*تسجيل/);
+  expect(within(oldestRow).queryByText('تسجيل')).toBeNull();
+});
+
+test('shows how much of the media limit is used', async () => {
+  await renderPhraseList([createRecordedPhrase('1', 2.5 * 1024 * 1024)]);
+
+  expect(screen.getByText(/2\.5 من 50 ميغابايت/)).toBeOnTheScreen();
+});
+
+test('keeps a phrase whose deletion is cancelled', async () => {
+  const app = await renderPhraseList([PHRASE]);
+
+  await pressButton(`حذف: ${PHRASE.textAr}`);
+  await pressTestId('dialog-cancel');
+
+  expect(getStoredPhrases(app)).toEqual([PHRASE]);
+});
+
+test('deleting a phrase removes its usage count and keeps its log entries', async () => {
+  const entry = createLogEntry('1', { source: 'custom', phraseKey: 'c:1' });
+  const { storage } = await renderPhraseList([PHRASE], {
+    usageCounts: [{ phraseKey: 'c:1', count: 3, lastUsedAt: entry.spokenAt }],
+    log: [entry],
+  });
+
+  await deletePhrase(PHRASE);
+
+  expect(storage.getStoredDocument()).toMatchObject({
+    customPhrases: [],
+    usageCounts: [],
+    log: [entry],
+  });
+});
+
+test('deleting a phrase deletes its media', async () => {
+  const { files } = await renderPhraseList([PHRASE]);
+
+  await deletePhrase(PHRASE);
+
+  expect(await files.listFiles('media')).toEqual([]);
+});
+
+test('keeps the row and shows the cause when the deletion cannot be stored', async () => {
+  const { storage } = await renderPhraseList([PHRASE]);
+  storage.shouldFailWrites = true;
+
+  await deletePhrase(PHRASE);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/تعذّر حفظ التغيير/);
+  expect(screen.getByText(PHRASE.textAr)).toBeOnTheScreen();
+});
+
+describe('with 500 phrases', () => {
+  const phrases = createRows(500, createCustomPhrase);
+
+  test('disables adding and names the limit', async () => {
+    await renderPhraseList(phrases);
+
+    expect(getButton('إضافة عبارة')).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(/500 عبارة/);
+  });
+
+  test('enables adding after a deletion', async () => {
+    await renderPhraseList(phrases);
+
+    await deletePhrase(phrases.at(-1));
+
+    expect(getButton('إضافة عبارة')).toBeEnabled();
+  });
+
+  test('renders only the first rows', async () => {
+    await renderPhraseList(phrases);
+
+    expect(screen.getAllByTestId('custom-list-row').length).toBeLessThan(50);
+  });
+});
