@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 // One row per level, in viewBox units. A negative mouthArch is a smile. A
@@ -45,20 +46,23 @@ export function PainFace({ level, size, color }) {
   const expression = EXPRESSIONS[level - 1];
   const halfFacePath = buildHalfFacePath(expression);
 
+  // The View stacks the face above an absolutely positioned background.
   return (
-    <Svg width={size} height={size} viewBox="0 0 48 48">
-      <G
-        fill="none"
-        stroke={color}
-        strokeWidth={2.4}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        <Circle cx={24} cy={24} r={22} />
-        <Path d={halfFacePath} />
-        <Path d={halfFacePath} transform={MIRROR_TRANSFORM} />
-        <Path d={buildMouthPath(expression)} fill={color} />
-      </G>
-    </Svg>
+    <View style={{ width: size, height: size }}>
+      <Svg width={size} height={size} viewBox="0 0 48 48">
+        <G
+          fill="none"
+          stroke={color}
+          strokeWidth={2.4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          <Circle cx={24} cy={24} r={22} />
+          <Path d={halfFacePath} />
+          <Path d={halfFacePath} transform={MIRROR_TRANSFORM} />
+          <Path d={buildMouthPath(expression)} fill={color} />
+        </G>
+      </Svg>
+    </View>
   );
 }
