@@ -42,7 +42,7 @@ module.exports = {
   extends: ['@react-native', 'plugin:react-native-a11y/basic'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['/android/', '/ios/', '/build/', '!.*.js'],
+  ignorePatterns: ['/android/', '/ios/', '/build/', '/dev/dist/', '!.*.js'],
   rules: {
     'import/no-restricted-paths': [
       'error',
@@ -73,7 +73,10 @@ module.exports = {
       rules: {
         'no-restricted-imports': [
           'error',
-          { paths: [lucideBarrel, textPrimitives], patterns: ADAPTED_LIBRARIES },
+          {
+            paths: [lucideBarrel, textPrimitives],
+            patterns: ADAPTED_LIBRARIES,
+          },
         ],
       },
     },
@@ -96,7 +99,11 @@ module.exports = {
         ],
       },
     },
-    { files: ['test/**', '*.test.js'], env: { jest: true, node: true } },
+    {
+      files: ['test/**', '*.test.js'],
+      env: { jest: true, node: true },
+      rules: { 'import/no-restricted-paths': 'off' },
+    },
     { files: ['scripts/**', '*.config.js'], env: { node: true } },
     {
       files: ['dev/**', 'test/browser/**', 'scripts/benchmark/**'],

@@ -21,7 +21,10 @@ function createPlatformProject(platform) {
       '<rootDir>/test/acceptance/**/*.test.js',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.mp3$': '<rootDir>/test/support/clipTransformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
     ],
