@@ -1,0 +1,36 @@
+// eslint-disable-next-line no-restricted-imports -- the one Text primitive
+import { Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { getLineHeight } from '../domain/textMetrics';
+import { fonts, textVariants } from '../theme/theme';
+
+// In a right-to-left layout both platforms mirror textAlign on Text.
+const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
+
+/**
+ * `size` overrides the size of `variant`. `color` is a palette token name or a
+ * colour value. The system font scale is off, because it would multiply fontStep.
+ */
+export function AppText({
+  variant = 'body',
+  size,
+  isBold = textVariants[variant].isBold,
+  color = 'onSurface',
+  align = 'start',
+  style,
+  ...textProps
+}) {
+  const { colors, variantScale } = useTheme();
+  const fontSize = size ?? textVariants[variant].size * variantScale;
+  const textStyle = {
+    color: colors[color] ?? color,
+    fontFamily: isBold ? fonts.bold : fonts.regular,
+    fontSize,
+    lineHeight: getLineHeight(fontSize),
+    textAlign: TEXT_ALIGNMENTS[align],
+  };
+
+  return (
+    <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />
+  );
+}

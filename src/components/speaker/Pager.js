@@ -1,0 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { divideLength } from '../../domain/layout/gridLayout';
+import { BUTTON_SIZE } from '../../domain/layout/sizes';
+import { strings } from '../../i18n/strings';
+import { AppText } from '../AppText';
+import { Column, Fill, Row } from '../Stack';
+import { SpeakerButton } from './SpeakerButton';
+
+const POSITION_WIDTH = 96;
+
+/** `formatPageLabel(pageIndex)` optionally names the content of a page on its button. */
+export function Pager({ grid, pageIndex, onPageChange, formatPageLabel }) {
+  const { paging } = strings.speaker;
+  const buttonSize = grid.hasSidePager
+    ? { width: BUTTON_SIZE, height: divideLength(grid.height, 2, grid.gap) }
+    : {
+        width: divideLength(grid.width, 2, POSITION_WIDTH),
+        height: BUTTON_SIZE,
+      };
+
+  function renderButton(direction, Icon, targetIndex) {
+    const hasTarget = targetIndex >= 0 && targetIndex < grid.pageCount;
+    const pageLabel =
+      hasTarget && formatPageLabel ? formatPageLabel(targetIndex) : null;
+    return (
+      <SpeakerButton
+        {...buttonSize}
+        changesLayout
+        Icon={Icon}
+        label={
+          pageLabel ? `${paging[direction]}: ${pageLabel}` : paging[direction]
+        }
+        visibleLabel={pageLabel}
+        lookName="pager"
+        disabled={!hasTarget}
+        testID={`page-${direction}`}
+        onPress={() => onPageChange(targetIndex)}
+      />
+    );
+  }
+
+  const previousButton = renderButton('previous', ChevronUp, pageIndex - 1);
+  const nextButton = renderButton('next', ChevronDown, pageIndex + 1);
+
+  if (grid.hasSidePager) {
+    return (
+      <Column $gap={grid.gap}>
+        {previousButton}
+        {nextButton}
+      </Column>
+    );
+  }
+  return (
+    <Row>
+      {previousButton}
+      <Fill>
+        <AppText isBold align="center" color="onSurfaceVariant" size={17}>
+          {paging.formatPosition(pageIndex + 1, grid.pageCount)}
+        </AppText>
+      </Fill>
+      {nextButton}
+    </Row>
+  );
+}

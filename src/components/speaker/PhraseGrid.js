@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+import { computeTileGrid } from '../../domain/layout/tileLayout';
+import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
+import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { PagedGrid } from './PagedGrid';
+import { formatTileLabel, PhraseTile } from './PhraseTile';
+
+// Custom phrases may end in an ellipsis, so they never set the tile size.
+function listSizingLabels(phrases) {
+  const bundledPhrases = phrases.filter(phrase => phrase.source === 'phrase');
+  return (bundledPhrases.length > 0 ? bundledPhrases : BUNDLED_PHRASES).map(
+    formatTileLabel,
+  );
+}
+
+export function PhraseGrid({ phrases }) {
+  const frame = useFrameLayout();
+  const [pageIndex, setPageIndex] = useState(0);
+  const grid = useMemo(
+    () =>
+      computeTileGrid({
+        frame,
+        labels: listSizingLabels(phrases),
+        itemCount: phrases.length,
+        maxColumnCount: frame.fontStep === 5 ? 1 : 2,
+      }),
+    [frame, phrases],
+  );
+
+  return (
+    <PagedGrid
+      grid={grid}
+      items={phrases}
+      pageIndex={pageIndex}
+      onPageChange={setPageIndex}
+      renderItem={phrase => (
+        <PhraseTile key={phrase.phraseKey} phrase={phrase} shape={grid.shape} />
+      )}
+    />
+  );
+}

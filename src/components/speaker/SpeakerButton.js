@@ -1,0 +1,59 @@
+import styled, { useTheme } from 'styled-components/native';
+import { BUTTON_SIZE } from '../../domain/layout/sizes';
+import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { AppText } from '../AppText';
+import { TapTarget } from './TapTarget';
+
+const BASE_FONT_SIZE = 12;
+// The largest label that fits under the icon.
+const MAX_FONT_SIZE = 21;
+const HORIZONTAL_PADDING = 4;
+
+const Label = styled(AppText)`
+  align-self: stretch;
+`;
+
+/** An icon above a label that scales as far as it fits; `visibleLabel={null}` shows the icon alone. */
+export function SpeakerButton({
+  Icon,
+  label,
+  visibleLabel = label,
+  lookName = 'tile',
+  width,
+  height = BUTTON_SIZE,
+  ...targetProps
+}) {
+  const { targetLooks, fontScale } = useTheme();
+  const look = targetLooks[lookName];
+  const maxFontSize = Math.min(BASE_FONT_SIZE * fontScale, MAX_FONT_SIZE);
+
+  return (
+    <TapTarget
+      label={label}
+      look={look}
+      width={width}
+      height={height}
+      {...targetProps}
+    >
+      <Icon
+        color={look.content}
+        size={visibleLabel ? 26 : 36}
+        strokeWidth={2.5}
+      />
+      {visibleLabel && (
+        <Label
+          isBold
+          align="center"
+          color={look.content}
+          size={fitFontSizeToLine(
+            visibleLabel,
+            maxFontSize,
+            width - 2 * HORIZONTAL_PADDING,
+          )}
+        >
+          {visibleLabel}
+        </Label>
+      )}
+    </TapTarget>
+  );
+}

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useServices } from './ServicesContext';
+
+export function useCaption() {
+  return useStore(useServices().captionStore);
+}

@@ -1,0 +1,78 @@
+import { useEffect, useId, useRef, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { isReleasedOnTarget } from '../domain/tapRules';
+import { useTouchGesture } from './useTouchGesture';
+
+const FLASH_DURATION_MS = 300;
+
+/** Turns the touches on one speaker control into debounced taps, with vibration and a flash. */
+export function useTap({ width, height, disabled, changesLayout, onPress }) {
+  const { tapFilter, vibration, documentStore } = useServices();
+  const targetId = useId();
+  const contactRef = useRef(null);
+  const flashTimerRef = useRef(null);
+  const [isHighlighted, setIsHighlighted] = useState(false);
+
+  useEffect(() => () => clearTimeout(flashTimerRef.current), []);
+
+  function completeTap(contact) {
+    const tap = {
+      ...contact,
+      targetId,
+      changesLayout,
+      endTime: performance.now(),
+    };
+    if (disabled || !tapFilter.acceptTap(tap)) {
+      return;
+    }
+    onPress();
+    if (documentStore.getState().document.settings.vibration) {
+      vibration.vibrate();
+    }
+    setIsHighlighted(true);
+    flashTimerRef.current = setTimeout(
+      () => setIsHighlighted(false),
+      FLASH_DURATION_MS,
+    );
+  }
+
+  function startContact({ x, y, absoluteX, absoluteY }) {
+    contactRef.current = {
+      startTime: performance.now(),
+      point: { x: absoluteX, y: absoluteY },
+      bounds: { x: absoluteX - x, y: absoluteY - y, width, height },
+    };
+    clearTimeout(flashTimerRef.current);
+    setIsHighlighted(!disabled);
+  }
+
+  function cancelContact() {
+    if (contactRef.current) {
+      contactRef.current = null;
+      setIsHighlighted(false);
+    }
+  }
+
+  function endContact({ absoluteX, absoluteY }) {
+    const contact = contactRef.current;
+    cancelContact();
+    if (
+      contact &&
+      isReleasedOnTarget({ x: absoluteX, y: absoluteY }, contact.bounds)
+    ) {
+      completeTap(contact);
+    }
+  }
+
+  function tapWithoutTouch() {
+    completeTap({ startTime: performance.now(), point: null, bounds: null });
+  }
+
+  const gesture = useTouchGesture(targetId, {
+    onTouchStart: startContact,
+    onTouchEnd: endContact,
+    onTouchCancel: cancelContact,
+  });
+
+  return { targetId, gesture, isHighlighted, tapWithoutTouch };
+}

@@ -1,0 +1,1 @@
+export { default as GradientView } from 'react-native-linear-gradient';

@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+import { findSection } from '../components/speaker/sections';
+import { SpeakerFrame } from '../components/speaker/SpeakerFrame';
+import { Toolbar } from '../components/speaker/Toolbar';
+import { GAP } from '../domain/layout/sizes';
+import { useFrameLayout } from '../hooks/useFrameLayout';
+import { Greeting } from '../screens/Home/Greeting';
+import { SpellingStrip } from '../screens/Spelling/SpellingStrip';
+
+/** Connects the speaker frame to the focused route of the speaker stack. */
+export function SpeakerLayout({ state, navigation, children }) {
+  const { fullWidth, readingHeight } = useFrameLayout();
+  const route = state.routes[state.index];
+  const section = findSection(route.params?.sectionId);
+  const isHome = route.name === 'Home';
+
+  const openSettings = useCallback(
+    () => navigation.navigate('Settings'),
+    [navigation],
+  );
+  const openUrgent = useCallback(
+    () => navigation.navigate('Urgent'),
+    [navigation],
+  );
+  const goBack = useCallback(
+    () =>
+      isHome
+        ? navigation.navigate('Home', { pageIndex: 0 })
+        : navigation.goBack(),
+    [navigation, isHome],
+  );
+
+  const readingContents = {
+    Home: <Greeting height={readingHeight} />,
+    Spelling: (
+      <SpellingStrip width={fullWidth} height={readingHeight - 2 * GAP} />
+    ),
+  };
+
+  return (
+    <SpeakerFrame
+      section={section}
+      readingContent={readingContents[route.name]}
+      isReadingContentPinned={route.name === 'Spelling'}
+      toolbar={
+        section && (
+          <Toolbar isHome={isHome} onBack={goBack} onHelp={openUrgent} />
+        )
+      }
+      onOpenSettings={openSettings}
+    >
+      {children}
+    </SpeakerFrame>
+  );
+}

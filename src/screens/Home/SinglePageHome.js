@@ -1,0 +1,48 @@
+import { GridRows } from '../../components/speaker/GridRows';
+import { PhraseTile } from '../../components/speaker/PhraseTile';
+import { MENU_SECTIONS } from '../../components/speaker/sections';
+import { Column, Fill } from '../../components/Stack';
+import { HOME_COLUMN_COUNT } from '../../domain/layout/homeLayout';
+import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { Greeting } from './Greeting';
+import { HomeHeading } from './HomeHeading';
+import { MenuTile } from './MenuTile';
+
+export function SinglePageHome({ layout, mostUsedPhrases }) {
+  const { content } = useFrameLayout();
+  const { gap, mostUsedShape, menuShape, wideShape } = layout;
+
+  return (
+    <Column $gap={gap} style={content}>
+      <Fill>
+        <HomeHeading hasMostUsed={mostUsedPhrases.length > 0} />
+        {mostUsedPhrases.length === 0 ? (
+          <Greeting height={2 * mostUsedShape.height} />
+        ) : (
+          <GridRows
+            items={mostUsedPhrases}
+            columnCount={HOME_COLUMN_COUNT}
+            gap={gap}
+            renderItem={phrase => (
+              <PhraseTile
+                key={phrase.phraseKey}
+                isMostUsed
+                phrase={phrase}
+                shape={mostUsedShape}
+              />
+            )}
+          />
+        )}
+      </Fill>
+      <GridRows
+        items={MENU_SECTIONS.slice(0, -1)}
+        columnCount={HOME_COLUMN_COUNT}
+        gap={gap}
+        renderItem={section => (
+          <MenuTile key={section.id} section={section} shape={menuShape} />
+        )}
+      />
+      <MenuTile section={MENU_SECTIONS.at(-1)} shape={wideShape} />
+    </Column>
+  );
+}

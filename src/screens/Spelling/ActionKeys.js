@@ -1,0 +1,80 @@
+import Delete from 'lucide-react-native/icons/delete';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Space from 'lucide-react-native/icons/space';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import styled from 'styled-components/native';
+import { SpeakerButton } from '../../components/speaker/SpeakerButton';
+import { Row } from '../../components/Stack';
+import { useServices } from '../../context/ServicesContext';
+import { divideLength } from '../../domain/layout/gridLayout';
+import { NARROW_GAP } from '../../domain/layout/sizes';
+import { createSpelledMessage } from '../../domain/phraseCatalog';
+import { useSpeakMessage } from '../../hooks/useSpeakMessage';
+import { strings } from '../../i18n/strings';
+import { SaveKey } from './SaveKey';
+import { useIsStripEmpty, useSpellingState } from './useSpellingState';
+
+const Mirrored = styled.View`
+  transform: scaleX(-1);
+`;
+
+// Deleting moves to the right in Arabic.
+function DeleteIcon(iconProps) {
+  return (
+    <Mirrored>
+      <Delete {...iconProps} />
+    </Mirrored>
+  );
+}
+
+export function ActionKeys({ width, hasSaveKey }) {
+  const { spellingStore } = useServices();
+  const speakMessage = useSpeakMessage();
+  const isEmpty = useIsStripEmpty();
+  const hasClearedText = useSpellingState(state => state.clearedText !== '');
+  const canUndo = isEmpty && hasClearedText;
+  const keyWidth = divideLength(width, hasSaveKey ? 5 : 4, NARROW_GAP);
+  const labels = strings.speaker.spelling;
+
+  function speakStrip() {
+    speakMessage(createSpelledMessage(spellingStore.getState().text.trim()));
+  }
+
+  return (
+    <Row $gap={NARROW_GAP}>
+      <SpeakerButton
+        Icon={Volume2}
+        label={labels.speak}
+        lookName="primary"
+        width={keyWidth}
+        disabled={isEmpty}
+        testID="spell-speak"
+        onPress={speakStrip}
+      />
+      <SpeakerButton
+        Icon={Space}
+        label={labels.space}
+        width={keyWidth}
+        testID="spell-space"
+        onPress={spellingStore.appendSpace}
+      />
+      <SpeakerButton
+        Icon={DeleteIcon}
+        label={labels.delete}
+        width={keyWidth}
+        testID="spell-delete"
+        onPress={spellingStore.deleteCharacter}
+      />
+      <SpeakerButton
+        Icon={canUndo ? Undo2 : Eraser}
+        label={canUndo ? labels.undo : labels.clear}
+        lookName={canUndo ? 'accent' : 'tile'}
+        width={keyWidth}
+        testID="spell-clear"
+        onPress={canUndo ? spellingStore.undoClear : spellingStore.clearText}
+      />
+      {hasSaveKey && <SaveKey width={keyWidth} />}
+    </Row>
+  );
+}

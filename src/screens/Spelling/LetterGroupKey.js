@@ -1,0 +1,64 @@
+import { useTheme } from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { GridRows } from '../../components/speaker/GridRows';
+import { TapTarget } from '../../components/speaker/TapTarget';
+import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { getLetterFontSize } from './LetterKey';
+
+const PADDING = 8;
+const WIDEST_LETTER = 'ض';
+
+function arrangeLetters(letterCount, rowCount, grid, maxFontSize) {
+  const columnCount = letterCount / rowCount;
+  const cellWidth = (grid.itemWidth - PADDING) / columnCount;
+  const heightLimit = Math.floor((grid.itemHeight - PADDING) / rowCount / 1.5);
+  const fontSize = fitFontSizeToLine(
+    WIDEST_LETTER,
+    Math.min(maxFontSize, heightLimit),
+    cellWidth,
+  );
+  return { columnCount, cellWidth, fontSize };
+}
+
+/** Shows its letters in one row or two, whichever makes them larger. */
+export function LetterGroupKey({ letters, grid, onSelect }) {
+  const { targetLooks, fontScale } = useTheme();
+  const [oneRow, twoRows] = [1, 2].map(rowCount =>
+    arrangeLetters(
+      letters.length,
+      rowCount,
+      grid,
+      getLetterFontSize(grid, fontScale),
+    ),
+  );
+  const { columnCount, cellWidth, fontSize } =
+    twoRows.fontSize > oneRow.fontSize ? twoRows : oneRow;
+
+  return (
+    <TapTarget
+      changesLayout
+      label={letters.join(' ')}
+      width={grid.itemWidth}
+      height={grid.itemHeight}
+      look={targetLooks.tile}
+      testID={`group-${letters[0]}`}
+      onPress={() => onSelect(letters)}
+    >
+      <GridRows
+        items={letters}
+        columnCount={columnCount}
+        renderItem={letter => (
+          <AppText
+            key={letter}
+            isBold
+            align="center"
+            size={fontSize}
+            style={{ width: cellWidth }}
+          >
+            {letter}
+          </AppText>
+        )}
+      />
+    </TapTarget>
+  );
+}

@@ -1,0 +1,65 @@
+import { useEffect, useMemo } from 'react';
+import { Column, Fill, Row } from '../../components/Stack';
+import { GridRows } from '../../components/speaker/GridRows';
+import { useServices } from '../../context/ServicesContext';
+import { LETTERS } from '../../domain/alphabet';
+import { computeSpellingLayout } from '../../domain/layout/keyLayout';
+import { BUTTON_SIZE, NARROW_GAP } from '../../domain/layout/sizes';
+import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { ActionKeys } from './ActionKeys';
+import { GroupedLetters } from './GroupedLetters';
+import { LetterKey } from './LetterKey';
+import { SaveKey } from './SaveKey';
+import { SpellingStrip } from './SpellingStrip';
+import { Suggestions } from './Suggestions';
+
+export function SpellingScreen() {
+  const frame = useFrameLayout();
+  const { spellingStore, captionStore } = useServices();
+  const layout = useMemo(() => computeSpellingLayout(frame), [frame]);
+  const { alphabetGrid, saveKeyPosition } = layout;
+
+  // The banner covers the strip, so the next edit removes it.
+  useEffect(
+    () => spellingStore.subscribe(captionStore.dismissBanner),
+    [spellingStore, captionStore],
+  );
+
+  return (
+    <Column $gap={NARROW_GAP} style={frame.content}>
+      {saveKeyPosition === 'strip' && (
+        <Row $gap={NARROW_GAP}>
+          <SpellingStrip
+            width={frame.content.width - BUTTON_SIZE - NARROW_GAP}
+            height={BUTTON_SIZE}
+          />
+          <SaveKey width={BUTTON_SIZE} />
+        </Row>
+      )}
+      <Suggestions width={frame.content.width} />
+      <Fill>
+        {alphabetGrid ? (
+          <GridRows
+            items={LETTERS}
+            columnCount={alphabetGrid.columnCount}
+            gap={alphabetGrid.gap}
+            renderItem={letter => (
+              <LetterKey
+                key={letter}
+                letter={letter}
+                grid={alphabetGrid}
+                onSelect={spellingStore.appendLetter}
+              />
+            )}
+          />
+        ) : (
+          <GroupedLetters layout={layout} />
+        )}
+      </Fill>
+      <ActionKeys
+        width={frame.content.width}
+        hasSaveKey={saveKeyPosition === 'actions'}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { useTheme } from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { TapTarget } from '../../components/speaker/TapTarget';
+import { Row } from '../../components/Stack';
+import { useServices } from '../../context/ServicesContext';
+import { useAppState } from '../../context/useAppState';
+import { divideLength } from '../../domain/layout/gridLayout';
+import { BUTTON_SIZE, NARROW_GAP } from '../../domain/layout/sizes';
+import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { createWordPredictor } from '../../domain/wordPrediction/wordPredictor';
+import { strings } from '../../i18n/strings';
+import { useSpellingState } from './useSpellingState';
+
+const SLOT_INDEXES = [0, 1, 2];
+// Bundled messages have their own tiles, and their words would crowd out the speaker's.
+const OWN_SOURCES = ['spell', 'custom'];
+
+function useWordPredictor() {
+  const customPhrases = useAppState(state => state.document.customPhrases);
+  const log = useAppState(state => state.document.log);
+  return useMemo(
+    () =>
+      createWordPredictor([
+        ...customPhrases.map(phrase => phrase.textAr),
+        ...log
+          .filter(entry => OWN_SOURCES.includes(entry.source))
+          .map(entry => entry.text),
+      ]),
+    [customPhrases, log],
+  );
+}
+
+export function Suggestions({ width }) {
+  const { spellingStore } = useServices();
+  const { targetLooks, fontScale } = useTheme();
+  const text = useSpellingState(state => state.text);
+  const words = useWordPredictor().suggestWords(text);
+  const slotWidth = divideLength(width, SLOT_INDEXES.length, NARROW_GAP);
+  const labels = strings.speaker.spelling;
+
+  return (
+    <Row $gap={NARROW_GAP}>
+      {SLOT_INDEXES.map(slotIndex => {
+        const word = words[slotIndex];
+        return (
+          <TapTarget
+            key={slotIndex}
+            label={
+              word ? labels.formatSuggestionLabel(word) : labels.noSuggestion
+            }
+            width={slotWidth}
+            height={BUTTON_SIZE}
+            look={targetLooks.accent}
+            disabled={!word}
+            testID={`suggestion-${slotIndex}`}
+            onPress={() => spellingStore.acceptSuggestion(word)}
+          >
+            {word && (
+              <AppText
+                isBold
+                align="center"
+                size={fitFontSizeToLine(word, 16 * fontScale, slotWidth - 8)}
+              >
+                {word}
+              </AppText>
+            )}
+          </TapTarget>
+        );
+      })}
+    </Row>
+  );
+}

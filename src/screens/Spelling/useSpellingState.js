@@ -1,0 +1,10 @@
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+
+export function useSpellingState(selector) {
+  return useStore(useServices().spellingStore, selector);
+}
+
+export function useIsStripEmpty() {
+  return useSpellingState(state => state.text === '');
+}

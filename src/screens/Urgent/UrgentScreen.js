@@ -1,0 +1,6 @@
+import { PhraseGrid } from '../../components/speaker/PhraseGrid';
+import { URGENT_PHRASES } from '../../domain/phraseCatalog';
+
+export function UrgentScreen() {
+  return <PhraseGrid phrases={URGENT_PHRASES} />;
+}

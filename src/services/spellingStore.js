@@ -1,0 +1,35 @@
+import { createStore } from 'zustand/vanilla';
+import { countCharacters, MAX_TEXT_LENGTH } from '../domain/limits';
+import { applySuggestion } from '../domain/wordPrediction/wordPredictor';
+
+const EMPTY_STATE = { text: '', clearedText: '', isLimitReached: false };
+
+/** The Spelling Board's strip. It outlives the screen, but is never stored. */
+export function createSpellingStore() {
+  const store = createStore(() => EMPTY_STATE);
+
+  function editText(edit) {
+    const text = edit(store.getState().text);
+    store.setState(
+      countCharacters(text) > MAX_TEXT_LENGTH
+        ? { isLimitReached: true }
+        : { text, isLimitReached: false },
+    );
+  }
+
+  return {
+    ...store,
+    appendLetter: letter => editText(text => text + letter),
+    appendSpace: () => editText(text => text && `${text.trimEnd()} `),
+    acceptSuggestion: word => editText(text => applySuggestion(text, word)),
+    deleteCharacter: () => editText(text => [...text].slice(0, -1).join('')),
+    clearText: () =>
+      store.setState(({ text }) => ({ ...EMPTY_STATE, clearedText: text })),
+    undoClear: () =>
+      store.setState(({ clearedText }) => ({
+        ...EMPTY_STATE,
+        text: clearedText,
+      })),
+    clearAll: () => store.setState(EMPTY_STATE),
+  };
+}

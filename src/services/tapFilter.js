@@ -1,0 +1,18 @@
+import { DEBOUNCE_INTERVAL_MS, isIntendedTap } from '../domain/tapRules';
+
+/** Shared by all speaker controls, because a double tap can span two screens. */
+export function createTapFilter() {
+  let recentTaps = [];
+
+  function acceptTap(tap) {
+    if (!isIntendedTap(tap, recentTaps)) {
+      return false;
+    }
+    recentTaps = recentTaps
+      .filter(({ endTime }) => tap.endTime - endTime < DEBOUNCE_INTERVAL_MS)
+      .concat(tap);
+    return true;
+  }
+
+  return { acceptTap };
+}
