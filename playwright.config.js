@@ -1,0 +1,29 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./test/browser/support/chromium');
+
+const PORT = 8079;
+// Set PREVIEW_URL to test a running `npm run dev` instead of a production build.
+const { PREVIEW_URL } = process.env;
+
+module.exports = defineConfig({
+  testDir: 'test/browser',
+  outputDir: 'build/browser-results',
+  fullyParallel: true,
+  workers: '100%',
+  reporter: 'dot',
+  timeout: 120000,
+  expect: { timeout: 20000 },
+  use: {
+    baseURL: PREVIEW_URL ?? `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: PREVIEW_URL
+    ? undefined
+    : {
+        command: `npm run build:preview && sirv dev/dist --port ${PORT} --quiet`,
+        port: PORT,
+        timeout: 600000,
+      },
+});
