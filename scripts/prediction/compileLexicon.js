@@ -1,6 +1,6 @@
 const {
   isArabicWord,
-  SENTENCE_START,
+  listContexts,
   tokenizeText,
   toMatchKey,
 } = require('../../src/domain/wordPrediction/arabicText');
@@ -18,26 +18,24 @@ function addCount(counts, key, amount) {
   counts.set(key, (counts.get(key) ?? 0) + amount);
 }
 
-/** Maps each context of one or two match keys to its followers' counts. */
-function countFollowers(sentences) {
+/** Lists each word with the one and the two tokens that precede it. */
+function listSentencePairs(sentence) {
+  const tokens = tokenizeText(sentence);
+  return tokens.flatMap((token, index) =>
+    isArabicWord(token)
+      ? listContexts(tokens.slice(0, index)).map(context => [context, token])
+      : [],
+  );
+}
+
+function countFollowers(pairs) {
   const countsByContext = new Map();
-  const tokens = tokenizeText(sentences.join('\n'));
-  const keys = tokens.map(toMatchKey);
-  tokens.forEach((word, index) => {
-    if (!isArabicWord(word)) {
-      return;
-    }
-    const previousKey = keys[index - 1];
-    const contexts =
-      previousKey === SENTENCE_START
-        ? [previousKey]
-        : [previousKey, `${keys[index - 2]} ${previousKey}`];
-    for (const context of contexts) {
-      const counts = countsByContext.get(context) ?? new Map();
-      addCount(counts, word, 1);
-      countsByContext.set(context, counts);
-    }
-  });
+  for (const [precedingText, word] of pairs) {
+    const context = toMatchKey(precedingText);
+    const counts = countsByContext.get(context) ?? new Map();
+    addCount(counts, word, 1);
+    countsByContext.set(context, counts);
+  }
   return countsByContext;
 }
 
@@ -98,8 +96,11 @@ function encodeFollowers(counts, indexesByWord) {
  * - contexts, followers: parallel, sorted by context. A follower is
  *   "wordIndex:count", and a count of 1 is omitted.
  */
-function compileLexicon({ sentences, vocabularyWords, generalWords }) {
-  const countsByContext = countFollowers(sentences);
+function compileLexicon({ sentences, pairs, vocabularyWords, generalWords }) {
+  const countsByContext = countFollowers([
+    ...sentences.flatMap(listSentencePairs),
+    ...pairs,
+  ]);
   const weights = weighWords({
     countsByContext,
     vocabularyWords,

@@ -24,9 +24,16 @@ function splitWords(lines) {
   return lines.flatMap(line => line.split(/\s+/));
 }
 
+/** Parses "word: follower follower" into [word, follower] pairs. */
+function parsePairs(line) {
+  const [word, ...followers] = line.split(/[:\s]+/);
+  return followers.map(follower => [word, follower]);
+}
+
 function readLexiconSources() {
   return {
     sentences: readDirectoryLines('sentences'),
+    pairs: readDirectoryLines('pairs').flatMap(parsePairs),
     vocabularyWords: splitWords(readDirectoryLines('vocabulary')),
     generalWords: splitWords(readLines('generalWords.txt')),
   };

@@ -17,9 +17,9 @@ function parseLexicon(table) {
   return {
     vocabulary: createVocabulary({ words, keys, weights }),
 
-    /** Returns the vocabulary that follows the words of `contextKeys`. */
-    getFollowers(contextKeys) {
-      const contextIndex = findKeyIndex(contexts, contextKeys.join(' '));
+    /** Returns the vocabulary that follows `context` (see listContexts). */
+    getFollowers(context) {
+      const contextIndex = findKeyIndex(contexts, context);
       const entries = followerLists[contextIndex]?.split(' ') ?? [];
       const indexes = entries.map(entry => parseInt(entry, WORD_INDEX_RADIX));
       return createVocabulary({

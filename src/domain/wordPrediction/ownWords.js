@@ -3,19 +3,22 @@ import { createVocabulary } from './vocabulary';
 
 /** Indexes the Arabic words of `ownTexts`, which is ordered oldest first. */
 export function indexOwnWords(ownTexts) {
-  const tokens = tokenizeText(ownTexts.join('\n'));
+  // The final line break gives every word a following token.
+  const tokens = tokenizeText(`${ownTexts.join('\n')}\n`);
   const tokenKeys = toMatchKey(tokens.join(' ')).split(' ');
 
   // The newest use counts twice as much as the oldest, and sets the spelling.
   function countTokens(tokenIndexes) {
     const entriesByKey = new Map();
-    for (const index of tokenIndexes) {
-      const weight = entriesByKey.get(tokenKeys[index])?.weight ?? 0;
-      entriesByKey.set(tokenKeys[index], {
-        word: tokens[index],
-        weight: weight + 1 + index / tokens.length,
-      });
-    }
+    tokenIndexes.forEach(index => {
+      let entry = entriesByKey.get(tokenKeys[index]);
+      if (!entry) {
+        entry = { word: '', weight: 0 };
+        entriesByKey.set(tokenKeys[index], entry);
+      }
+      entry.word = tokens[index];
+      entry.weight += 1 + index / tokens.length;
+    });
     const keys = [...entriesByKey.keys()].filter(isArabicWord).sort();
     return createVocabulary({
       keys,
@@ -25,15 +28,15 @@ export function indexOwnWords(ownTexts) {
   }
 
   return {
-    vocabulary: countTokens(tokens.keys()),
+    vocabulary: countTokens(tokens.map((_, index) => index)),
 
     /** Returns the vocabulary that follows the word of `previousKey`. */
     getFollowers(previousKey) {
       const followerIndexes = [];
-      for (let index = 1; index < tokens.length; index += 1) {
-        if (tokenKeys[index - 1] === previousKey) {
-          followerIndexes.push(index);
-        }
+      let index = tokenKeys.indexOf(previousKey);
+      while (index !== -1) {
+        followerIndexes.push(index + 1);
+        index = tokenKeys.indexOf(previousKey, index + 1);
       }
       return countTokens(followerIndexes);
     },

@@ -34,6 +34,11 @@ export function createVocabulary({ words, keys, weights }) {
     wordCount: words.length,
     totalWeight,
 
+    hasKey(key) {
+      return findKeyIndex(keys, key) !== -1;
+    },
+
+    /** True if `word` is the commonest spelling of its match key. */
     hasWord(word) {
       return words[findKeyIndex(keys, toMatchKey(word))] === word;
     },
