@@ -1,7 +1,13 @@
 import { openBlobDatabase } from './blobDatabase';
 
-async function fetchBlob(uri) {
-  return (await fetch(uri)).blob();
+let lastFetch = {};
+
+// A fetch copies the whole blob, and a backup is read in hundreds of ranges.
+function fetchBlob(uri) {
+  if (lastFetch.uri !== uri) {
+    lastFetch = { uri, blob: fetch(uri).then(response => response.blob()) };
+  }
+  return lastFetch.blob;
 }
 
 async function readBlobBytes(blob) {
@@ -41,7 +47,6 @@ export async function createFiles() {
     getByteCount: async path => entries.get(path)?.blob.size ?? null,
     readText: async path => entries.get(path)?.blob.text() ?? null,
     writeText: (path, text) => writeBlob(path, new Blob([text])),
-    readBytes: async path => readBlobBytes(entries.get(path).blob),
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     importFile: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
     deleteFile,

@@ -5,7 +5,7 @@ import { countCharacters, MAX_TEXT_LENGTH } from './limits';
 const ISO_TIMESTAMP_PREFIX = /^\d{4}-\d\d-\d\dT/;
 const MEDIA_FILE_NAME_PATTERN = /^[a-z0-9]{8,32}\.[a-z0-9]{2,4}$/;
 
-// One check instead of a pipe of actions: start-up runs it for 8,000 fields.
+// One check is cheaper than a pipe, and start-up validates up to 12,000 fields.
 function createStringSchema(isValid) {
   return v.custom(input => typeof input === 'string' && isValid(input));
 }
@@ -21,7 +21,7 @@ const phraseText = createStringSchema(
       countCharacters(text) <= MAX_TEXT_LENGTH),
 );
 const fileName = createStringSchema(text => MEDIA_FILE_NAME_PATTERN.test(text));
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const count = v.custom(input => Number.isSafeInteger(input) && input >= 0);
 
 const picture = v.variant('type', [
   v.object({ type: v.literal('photo'), fileName, byteCount: count }),
@@ -31,7 +31,7 @@ const picture = v.variant('type', [
 const recording = v.object({
   fileName,
   byteCount: count,
-  durationMs: v.pipe(v.number(), v.finite(), v.minValue(0)),
+  durationMs: v.custom(input => Number.isFinite(input) && input >= 0),
 });
 
 export const customPhraseSchema = v.object({

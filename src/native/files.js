@@ -64,8 +64,6 @@ export const files = {
     }
   },
 
-  readBytes: async path => getFile(path).bytes(),
-
   async writeBytes(path, bytes) {
     const file = getFile(path);
     createParentDirectory(file);

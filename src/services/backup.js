@@ -56,6 +56,7 @@ export function createBackup({
   async function restoreDocument(prepareUpdater) {
     try {
       await documentStore.commit(await prepareUpdater());
+      documentStore.dismissNotice();
     } finally {
       await phraseLibrary.deleteOrphanMedia();
     }

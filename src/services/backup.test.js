@@ -128,6 +128,12 @@ describe('after a reset', () => {
     });
   });
 
+  test('withdraws the reset notice once the data is restored', async () => {
+    await services.backup.restoreSnapshot();
+
+    expect(getState(services).notice).toBeNull();
+  });
+
   test('keeps the offer when the restore cannot be written', async () => {
     const dataBefore = captureData(services);
     services.storage.shouldFailWrites = true;

@@ -1,7 +1,7 @@
 import { ZipPassThrough } from 'fflate';
 
-/** Small enough for an interpreter to checksum within about one frame. */
-export const CHUNK_BYTES = 64 * 1024;
+/** Small enough for an interpreter to checksum in a frame or two. */
+export const CHUNK_BYTES = 256 * 1024;
 
 /** An incremental CRC-32, which fflate exposes only through a ZIP entry. */
 export function createChecksum() {

@@ -1,4 +1,6 @@
 const MAX_BLOCKING_MS = 32;
+// Each report renders the screen, which can cost more than a unit of work.
+const REPORT_INTERVAL_MS = 200;
 
 /**
  * Returns `advance(byteCount)`, to await after each unit of work. It lets the
@@ -7,12 +9,16 @@ const MAX_BLOCKING_MS = 32;
 export function startProgress(stage, totalByteCount, { onProgress, signal }) {
   let doneByteCount = 0;
   let lastYieldMs = Date.now();
+  let lastReportMs = Date.now();
   onProgress({ stage, fraction: 0 });
 
   return async function advance(byteCount) {
     doneByteCount += byteCount;
-    if (Date.now() - lastYieldMs >= MAX_BLOCKING_MS) {
+    if (Date.now() - lastReportMs >= REPORT_INTERVAL_MS) {
       onProgress({ stage, fraction: doneByteCount / totalByteCount });
+      lastReportMs = Date.now();
+    }
+    if (Date.now() - lastYieldMs >= MAX_BLOCKING_MS) {
       await new Promise(resolve => setTimeout(resolve, 0));
       lastYieldMs = Date.now();
     }

@@ -43,7 +43,6 @@ export function createFakeFiles() {
         ? Buffer.from(read(getUri(path))).toString()
         : null,
     writeText: async (path, text) => write(getUri(path), text),
-    readBytes: async path => read(getUri(path)).slice(),
     writeBytes: async (path, bytes) => write(getUri(path), bytes),
     importFile: async (uri, path) => write(getUri(path), read(uri)),
     deleteFile: async path => contents.delete(getUri(path)),
