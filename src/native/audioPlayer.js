@@ -46,8 +46,14 @@ function createPlayer(audioSource) {
   return { load, play, release };
 }
 
+/** The iOS device voice shares this session but does not activate it. */
+function activateSession() {
+  Sound.setActive(true);
+}
+
 export const audioPlayer = {
   createPlayer,
+  activateSession,
 
   configureSession() {
     // Playback sounds through the iOS silent switch. On Android, mixing turns
@@ -57,13 +63,10 @@ export const audioPlayer = {
     Sound.setCategory('Playback', mixWithOthers);
   },
 
-  /** The iOS device voice shares this session but does not activate it. */
-  activateSession() {
-    Sound.setActive(true);
-  },
-
   /** Resolves the media volume from 0 to 1, or null if it cannot be read. */
   getVolume() {
+    // iOS keeps the volume up to date only for an active session.
+    activateSession();
     return new Promise(resolve => {
       // An instance method without instance state; an instance opens a player.
       Sound.prototype.getSystemVolume(volume =>

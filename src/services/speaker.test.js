@@ -87,6 +87,22 @@ test('reports an interrupted message as cancelled, not failed', async () => {
   expect((await interruptedResult).status).toBe('cancelled');
 });
 
+test('never starts a message after it has been stopped', async () => {
+  // The stop arrives at each point of the promise chain in turn.
+  for (let microtaskCount = 0; microtaskCount < 20; microtaskCount += 1) {
+    speaker.speak(CLIP_MESSAGE);
+    for (let count = 0; count < microtaskCount; count += 1) {
+      await Promise.resolve();
+    }
+    speaker.stop();
+    const callCount = fake.calls.length;
+
+    await jest.runAllTimersAsync();
+
+    expect(fake.calls).toHaveLength(callCount);
+  }
+});
+
 test.each([
   [0, true],
   [2 / 15, true],

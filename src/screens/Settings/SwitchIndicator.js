@@ -23,8 +23,7 @@ const Thumb = styled.View`
   width: ${THUMB_SIZE}px;
   height: ${THUMB_SIZE}px;
   border-radius: ${THUMB_SIZE / 2}px;
-  background-color: ${({ theme, $isOn }) =>
-    $isOn ? theme.colors.onPrimary : theme.colors.onAnswer};
+  background-color: ${({ theme }) => theme.colors.onAnswer};
 `;
 
 /** The drawing only; the row around it is the control. */
@@ -46,7 +45,7 @@ export function SwitchIndicator({ isOn }) {
   return (
     <Track $isOn={isOn}>
       <Animated.View style={{ transform: [{ translateX }] }}>
-        <Thumb $isOn={isOn} />
+        <Thumb />
       </Animated.View>
     </Track>
   );

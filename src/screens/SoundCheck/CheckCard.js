@@ -3,10 +3,10 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
-import { Card } from '../../components/Card';
+import { useTheme } from 'styled-components/native';
+import { ActionCard } from '../../components/ActionCard';
+import { AppText } from '../../components/AppText';
 import { InlineNotice } from '../../components/InlineNotice';
-import { ListRow } from '../../components/ListRow';
 
 const STATUS_MARKS = {
   idle: { Mark: CircleDashed, color: 'tileOutline' },
@@ -15,17 +15,13 @@ const STATUS_MARKS = {
   failed: { Mark: CircleX, color: 'error' },
 };
 
-const Body = styled.View`
-  gap: 12px;
-  padding: 4px 16px 16px;
-`;
-
 /** `status` is 'idle', 'busy', 'passed' or 'failed'. */
 export function CheckCard({
   Icon,
   title,
   status,
   statusText,
+  hintText,
   failureText,
   testID,
   children,
@@ -35,22 +31,22 @@ export function CheckCard({
   const hasFailed = status === 'failed';
 
   return (
-    <Card testID={testID}>
-      <View accessible aria-live="polite">
-        <ListRow
-          Icon={Icon}
-          tone={hasFailed ? 'error' : 'primary'}
-          title={title}
-          subtitle={statusText}
-          trailing={<Mark size={28} color={colors[color]} />}
-        />
-      </View>
-      {(hasFailed || children) && (
-        <Body>
-          {children}
-          {hasFailed && <InlineNotice tone="error" text={failureText} />}
-        </Body>
-      )}
-    </Card>
+    <View aria-live="polite" testID={testID}>
+      <ActionCard
+        Icon={Icon}
+        tone={hasFailed ? 'error' : 'primary'}
+        title={title}
+        subtitle={statusText}
+        trailing={<Mark size={28} color={colors[color]} />}
+      >
+        {children}
+        {hasFailed && <InlineNotice tone="error" text={failureText} />}
+        {!hasFailed && hintText && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {hintText}
+          </AppText>
+        )}
+      </ActionCard>
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import Play from 'lucide-react-native/icons/play';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { strings } from '../../i18n/strings';
 import { CheckCard } from './CheckCard';
@@ -12,6 +11,7 @@ export function PlaybackCheckCard({ check, actionLabel, ...cardProps }) {
     <CheckCard
       status={check.status}
       statusText={playbackStatuses[check.status]}
+      hintText={check.status === 'passed' ? passedAdvice : null}
       {...cardProps}
     >
       <Button
@@ -21,11 +21,6 @@ export function PlaybackCheckCard({ check, actionLabel, ...cardProps }) {
         isBusy={check.status === 'busy'}
         onPress={check.runCheck}
       />
-      {check.status === 'passed' && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {passedAdvice}
-        </AppText>
-      )}
     </CheckCard>
   );
 }

@@ -24,6 +24,7 @@ export function SoundCheckScreen() {
         title={volume.title}
         status={volumeStatus}
         statusText={volume.statuses[volumeStatus]}
+        hintText={volume.hint}
         failureText={volume.advice}
       />
       <PlaybackCheckCard
