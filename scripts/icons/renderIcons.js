@@ -44,6 +44,7 @@ const IMAGES = [
     // App Store Connect rejects an icon that has an alpha channel.
     isOpaque: true,
   },
+  { outputPath: 'src/assets/appIcon.png', svg: roundedIcon, size: 264 },
   { outputPath: 'dev/public/favicon.png', svg: roundedIcon, size: 64 },
 ];
 

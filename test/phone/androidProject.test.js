@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
-import { version } from '../../package.json';
+import { expo as appConfig } from '../../app.json';
 import { listFiles } from '../../scripts/phone/project';
 import { darkPalette } from '../../src/theme/palettes';
 import {
@@ -63,8 +63,8 @@ test('the launcher shows the Arabic name', () => {
   expect(findNamedValue(resources.string, 'app_name')).toBe('نبرة');
 });
 
-test('the version matches package.json', () => {
-  expect(buildScript).toContain(`versionName "${version}"`);
+test('the version matches the one that About shows', () => {
+  expect(buildScript).toContain(`versionName "${appConfig.version}"`);
 });
 
 test('the window has the background of the default theme', () => {

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
 import sharp from 'sharp';
-import { version } from '../../package.json';
+import { expo as appConfig } from '../../app.json';
 import { listFiles, resolveProjectPath } from '../../scripts/phone/project';
 import { darkPalette } from '../../src/theme/palettes';
 import { readInfoPlist, readText } from './support/nativeFiles';
@@ -78,8 +78,8 @@ test('the product name needs no escaping in the URL of a clip', () => {
   expect(getReleaseBuildSetting('PRODUCT_NAME')).toMatch(/^\w+$/);
 });
 
-test('the version matches package.json', () => {
-  expect(getReleaseBuildSetting('MARKETING_VERSION')).toBe(version);
+test('the version matches the one that About shows', () => {
+  expect(getReleaseBuildSetting('MARKETING_VERSION')).toBe(appConfig.version);
 });
 
 test('the launch screen has the background of the default theme', () => {
