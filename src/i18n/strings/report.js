@@ -9,9 +9,8 @@ const ar = {
   print: 'طباعة',
   share: 'مشاركة PDF',
   printCancelled: 'أُلغيت الطباعة.',
-  printFailed: 'تعذّرت الطباعة. يمكن إعادة المحاولة، أو مشاركة ملف PDF.',
-  shareFailed:
-    'تعذّرت مشاركة الملف. يرجى التأكد من وجود مساحة فارغة ثم إعادة المحاولة.',
+  printFailed: 'تعذّرت الطباعة. يمكن إعادة المحاولة أو المشاركة.',
+  shareFailed: 'تعذّرت مشاركة الملف. يمكن إعادة المحاولة أو الطباعة.',
   name: 'الاسم',
   room: 'الغرفة',
   communication: 'طريقة التواصل',
@@ -49,9 +48,8 @@ const en = {
   print: 'Print',
   share: 'Share as PDF',
   printCancelled: 'Printing was cancelled.',
-  printFailed: 'Printing failed. Try again, or share a PDF.',
-  shareFailed:
-    'The file could not be shared. Check for free space, then try again.',
+  printFailed: 'Printing failed. Try again, or share.',
+  shareFailed: 'Sharing failed. Try again, or print.',
   name: 'Name',
   room: 'Room',
   communication: 'How this person communicates',

@@ -63,7 +63,7 @@ const en = {
   emptyTitle: 'Nothing spoken yet',
   noMatchTitle: 'No messages of this type',
   showAll: 'Show all',
-  recordingOff: 'Recording is off, so new messages are not added.',
+  recordingOff: 'Recording is off. Nothing new is added.',
   enableRecording: 'Turn recording on',
   chart: {
     title: 'Pain',

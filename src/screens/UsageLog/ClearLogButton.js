@@ -15,9 +15,10 @@ const { ar, en } = strings.usageLog;
 const Target = styled(Touchable)`
   min-height: ${MIN_CARER_TARGET_SIZE}px;
   justify-content: center;
-  padding: 0 12px;
+  padding: 0 10px;
 `;
 
+/** Its text size is fixed, so that the title beside it keeps one line on a small phone. */
 export function ClearLogButton() {
   const { clearLog } = useAppActions();
   const { report } = useServices();
@@ -36,7 +37,7 @@ export function ClearLogButton() {
         accessibilityLabel={ar.clearAll}
         onPress={() => setIsConfirming(true)}
       >
-        <AppText variant="label" color="error" align="center">
+        <AppText size={15} isBold color="error" align="center">
           {ar.clearAll}
         </AppText>
         <EnglishLine size={12} color="error" align="center">

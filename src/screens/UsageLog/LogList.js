@@ -80,6 +80,7 @@ export function LogList({ log }) {
           ? INITIAL_CELL_COUNTS.withChart
           : INITIAL_CELL_COUNTS.withoutChart
       }
+      maxToRenderPerBatch={4}
       windowSize={5}
       stickySectionHeadersEnabled={false}
     />

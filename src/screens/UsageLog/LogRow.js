@@ -50,8 +50,7 @@ const Content = styled(Fill)`
 
 const Details = styled(Row)`
   flex-wrap: wrap;
-  justify-content: space-between;
-  column-gap: 8px;
+  column-gap: 12px;
 `;
 
 export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
@@ -69,17 +68,10 @@ export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
     <Container testID="log-entry" $isFirst={isFirst} $isLast={isLast}>
       <IconBadge Icon={SOURCE_ICONS[entry.source]} />
       <Content accessible>
-        <Row $gap={8}>
-          <Fill>
-            <AppText testID="log-text" variant="title">
-              {entry.text}
-            </AppText>
-            <EnglishLine color="onSurface">
-              {findEnglishText(entry)}
-            </EnglishLine>
-          </Fill>
-          {entryType === 'pain' && <PainChip level={entry.painLevel} />}
-        </Row>
+        <AppText testID="log-text" variant="title">
+          {entry.text}
+        </AppText>
+        <EnglishLine color="onSurface">{findEnglishText(entry)}</EnglishLine>
         <Details>
           <AppText variant="caption" color="onSurfaceVariant">
             {ar.formatEntryDetail(date, ar.filters[entryType])}
@@ -89,6 +81,7 @@ export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
           </EnglishLine>
         </Details>
       </Content>
+      {entryType === 'pain' && <PainChip level={entry.painLevel} />}
       <IconButton
         testID="log-delete"
         Icon={Trash}

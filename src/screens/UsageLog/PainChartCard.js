@@ -13,7 +13,7 @@ const ar = strings.usageLog.ar.chart;
 const en = strings.usageLog.en.chart;
 
 const Container = styled(Card)`
-  gap: 4px;
+  gap: 8px;
   padding: 12px;
 `;
 

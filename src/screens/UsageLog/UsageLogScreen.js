@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
+import { useDeferredValue } from 'react';
 import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +15,8 @@ const { ar, en } = strings.usageLog;
 export function UsageLogScreen({ navigation }) {
   const log = useAppState(state => state.document.log);
   const isEmpty = log.length === 0;
+  // The frame commits first, so the screen slides in while the list renders.
+  const isListMounted = useDeferredValue(true, false);
 
   return (
     <CarerFrame
@@ -44,7 +47,7 @@ export function UsageLogScreen({ navigation }) {
           />
         </>
       ) : (
-        <LogList log={log} />
+        isListMounted && <LogList log={log} />
       )}
     </CarerFrame>
   );
