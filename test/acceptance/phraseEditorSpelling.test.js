@@ -43,7 +43,7 @@ test('offers no system picker and no other carer screen', async () => {
     .getAllByRole('button')
     .map(({ props }) => props.accessibilityLabel);
 
-  expect(labels).toEqual(['رجوع', 'اختيار رمز', 'استماع', 'إلغاء', 'حفظ']);
+  expect(labels).toEqual(['رجوع', 'استماع', 'اختيار رمز', 'إلغاء', 'حفظ']);
 });
 
 test('a double tap on Save does not say No on the board underneath', async () => {

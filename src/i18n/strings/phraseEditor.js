@@ -58,7 +58,7 @@ export const phraseEditor = {
     none: 'بلا صورة',
     pictogram: 'رمز جاهز',
     photo: 'صورة من الجهاز',
-    hint: 'تميّز العبارة دون قراءة',
+    hint: 'الصورة تُغني عن القراءة',
     choosePictogram: 'اختيار رمز',
     choosePhoto: 'اختيار صورة',
     remove: 'إزالة الصورة',

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 
-/** Its buttons share one line equally, and stack when their labels do not fit. */
+/** Its buttons share one line, and stack when their labels do not fit. */
 export const ButtonRow = styled.View`
   flex-direction: row;
   flex-wrap: wrap;

@@ -14,7 +14,8 @@ const Group = styled.View`
 
 const Option = styled(Chip)`
   flex-grow: 1;
-  min-width: 30%;
+  width: 30%;
+  padding: 2px 4px;
 `;
 
 export function CategoryField({ value, onChange }) {

@@ -1,15 +1,16 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { CarerFrame } from '../../components/CarerFrame';
+import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { validateDraftText } from '../../domain/customPhrases';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
-import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n/strings';
 import { CategoryField } from './CategoryField';
 import { DiscardDialog } from './DiscardDialog';
 import { EditorFooter } from './EditorFooter';
 import { PictureField } from './PictureField';
+import { PreviewControl } from './PreviewControl';
 import { RecordingCheckDialog } from './RecordingCheckDialog';
 import { TextField } from './TextField';
 import { useDraftMedia } from './useDraftMedia';
@@ -91,6 +92,7 @@ export function PhraseEditorScreen({ navigation, route }) {
         errorCode={showsTextError ? textErrorCode : null}
         onChangeText={textAr => updateDraft({ textAr })}
       />
+      {!draft.recording && <PreviewControl preview={preview} />}
       <CategoryField
         value={draft.category}
         onChange={category => updateDraft({ category })}

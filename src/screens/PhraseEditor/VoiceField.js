@@ -35,7 +35,7 @@ export function VoiceField({
         removeLabel={labels.remove}
         onRemove={onRemove}
       >
-        <PreviewControl preview={preview} />
+        {recording && <PreviewControl preview={preview} />}
         {errorCode && <InlineNotice tone="error" text={errors[errorCode]} />}
         {canImport && (
           <RecordingImportBox

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { CarerFrame, useCarerContentStyle } from '../../components/CarerFrame';
@@ -21,6 +21,7 @@ const { list: labels, deletion, errors } = strings.phraseEditor;
 export function PhraseListScreen({ navigation }) {
   const { phraseLibrary } = useServices();
   const contentStyle = useCarerContentStyle();
+  const listRef = useRef(null);
   const phrases = useAppState(state => state.document.customPhrases);
   const newestFirstPhrases = useMemo(() => [...phrases].reverse(), [phrases]);
   const [phraseToDelete, setPhraseToDelete] = useState(null);
@@ -34,6 +35,12 @@ export function PhraseListScreen({ navigation }) {
     },
     [navigation],
   );
+
+  function addPhrase() {
+    // The new phrase becomes the first row, which must be in view on return.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    openEditor(null);
+  }
 
   async function confirmDeletion() {
     setPhraseToDelete(null);
@@ -54,7 +61,7 @@ export function PhraseListScreen({ navigation }) {
         Icon={Plus}
         label={labels.add}
         disabled={isLimitReached}
-        onPress={() => openEditor(null)}
+        onPress={addPhrase}
       />
     </Column>
   );
@@ -74,6 +81,7 @@ export function PhraseListScreen({ navigation }) {
         />
       ) : (
         <FlatList
+          ref={listRef}
           data={newestFirstPhrases}
           contentContainerStyle={contentStyle}
           windowSize={7}
