@@ -41,8 +41,11 @@ export async function pressElement(element, position) {
   }
 }
 
+// getByRole's name option also matches inner text, so a tile and its caption would both match.
 export function getButton(name) {
-  return screen.getByRole('button', { name });
+  const button = screen.getByLabelText(name);
+  expect(button).toHaveProp('accessibilityRole', 'button');
+  return button;
 }
 
 export function pressButton(name) {

@@ -1,5 +1,12 @@
 import { findLayoutFaults } from './findLayoutFaults';
 
+// Moves only the clock that taps are stamped with, so no audio timeout fires early.
+function skipDebounceInterval() {
+  window.skippedMs = (window.skippedMs ?? 0) + 400;
+  performance.now = () =>
+    Performance.prototype.now.call(performance) + window.skippedMs;
+}
+
 function readEnabledControls() {
   const buttons = [...document.querySelectorAll('button[data-testid]:enabled')];
   return Object.fromEntries(
@@ -12,15 +19,14 @@ function readEnabledControls() {
   );
 }
 
-/** Moves through the app by real taps, and audits the screen after each one. It needs page.clock. */
+/** Moves through the app by real taps, and audits the screen after each one. */
 export function createLayoutAuditor(page, auditOptions) {
   const faults = new Set();
   const reachedTestIds = new Set();
   let controlCenters = {};
 
   async function auditScreen() {
-    // Skips the debounce interval.
-    await page.clock.fastForward(400);
+    await page.evaluate(skipDebounceInterval);
     const screenFaults = await page.evaluate(findLayoutFaults, auditOptions);
     screenFaults.forEach(fault => faults.add(fault));
     controlCenters = await page.evaluate(readEnabledControls);

@@ -1,0 +1,98 @@
+import { expect, test } from '@playwright/test';
+import { openApp, readStoredDocument, tapControls } from './support/app';
+
+async function createTouchDispatcher(page) {
+  const session = await page.context().newCDPSession(page);
+  return (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+}
+
+async function findCenter(page, testId, touchId = 0) {
+  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
+  return { id: touchId, x: x + width / 2, y: y + height / 2 };
+}
+
+async function readLoggedTexts(page) {
+  await page.waitForTimeout(500);
+  const storedDocument = await readStoredDocument(page);
+  return storedDocument.log.map(entry => entry.text);
+}
+
+test.beforeEach(({ page }) => openApp(page, { settings: {} }));
+
+test('a touch held for 3 s speaks once', async ({ page }) => {
+  await tapControls(page, 'home-basic_needs');
+  const dispatchTouch = await createTouchDispatcher(page);
+
+  await dispatchTouch('touchStart', await findCenter(page, 'phrase-bn_water'));
+  await page.waitForTimeout(3000);
+  await dispatchTouch('touchEnd');
+
+  expect(await readLoggedTexts(page)).toEqual(['أريد ماء']);
+});
+
+test('a touch that drifts 30 dp onto the next tile speaks the first', async ({
+  page,
+}) => {
+  await tapControls(page, 'home-basic_needs');
+  const dispatchTouch = await createTouchDispatcher(page);
+  const { x, y } = await page.getByTestId('phrase-bn_water').boundingBox();
+
+  await dispatchTouch('touchStart', { x: x + 5, y: y + 50 });
+  await dispatchTouch('touchMove', { x: x - 25, y: y + 50 });
+  await dispatchTouch('touchEnd');
+
+  expect(await readLoggedTexts(page)).toEqual(['أريد ماء']);
+});
+
+test('a double tap on a category opens it and speaks nothing', async ({
+  page,
+}) => {
+  const { x, y } = await findCenter(page, 'home-basic_needs');
+
+  await page.mouse.dblclick(x, y);
+
+  await expect(page.getByTestId('phrase-bn_water')).toBeVisible();
+  expect(await readLoggedTexts(page)).toEqual([]);
+});
+
+test('with a palm resting on No, only the tapped tile speaks', async ({
+  page,
+}) => {
+  await tapControls(page, 'home-basic_needs');
+  const dispatchTouch = await createTouchDispatcher(page);
+  const palm = await findCenter(page, 'toolbar-no', 0);
+  const finger = await findCenter(page, 'phrase-bn_water', 1);
+
+  await dispatchTouch('touchStart', palm);
+  await dispatchTouch('touchStart', palm, finger);
+  await dispatchTouch('touchEnd', finger);
+  await dispatchTouch('touchEnd', palm);
+
+  expect(await readLoggedTexts(page)).toEqual(['أريد ماء']);
+});
+
+test('a press on the gear that drifts 30 dp opens Settings', async ({
+  page,
+}) => {
+  const dispatchTouch = await createTouchDispatcher(page);
+  const { x, y } = await findCenter(page, 'settings-button');
+
+  await dispatchTouch('touchStart', { x, y });
+  await dispatchTouch('touchMove', { x: x + 30, y });
+
+  await expect(page.getByTestId('settings-screen')).toBeVisible();
+});
+
+test('the Home tiles do not move when Most Used appears', async ({ page }) => {
+  const initialCenter = await findCenter(page, 'home-basic_needs');
+
+  await tapControls(
+    page,
+    'home-basic_needs',
+    ...Array(3).fill('phrase-bn_water'),
+    'toolbar-back',
+  );
+
+  expect(await findCenter(page, 'home-basic_needs')).toEqual(initialCenter);
+});
