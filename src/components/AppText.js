@@ -6,6 +6,9 @@ import { fonts, textVariants } from '../theme/theme';
 
 // In a right-to-left layout both platforms mirror textAlign on Text.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
+// The dots of a final ya and stacked diacritics extend this far past the font's
+// line box. Padding keeps them unclipped, and a negative margin cancels its size.
+const OVERHANG_RATIO = 0.06;
 
 /**
  * `size` overrides the size of `variant`. `color` is a palette token name or a
@@ -22,12 +25,17 @@ export function AppText({
 }) {
   const { colors, variantScale } = useTheme();
   const fontSize = size ?? textVariants[variant].size * variantScale;
+  const overhang = Math.ceil(fontSize * OVERHANG_RATIO);
   const textStyle = {
     color: colors[color] ?? color,
     fontFamily: isBold ? fonts.bold : fonts.regular,
     fontSize,
     lineHeight: getLineHeight(fontSize),
     textAlign: TEXT_ALIGNMENTS[align],
+    paddingTop: overhang,
+    paddingBottom: overhang,
+    marginTop: -overhang,
+    marginBottom: -overhang,
   };
 
   return (

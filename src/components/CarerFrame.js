@@ -76,6 +76,7 @@ export function CarerFrame({
           Icon={ArrowRight}
           label={strings.common.back}
           color="onSurface"
+          testID="header-back"
           onPress={() => navigation.goBack()}
         />
         <Fill>

@@ -5,10 +5,15 @@ import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../context/ServicesContext';
 import { useCaption } from '../../context/useCaption';
 import {
-  countLines,
-  fitFontSizeToBox,
-  getLineHeight,
-} from '../../domain/textMetrics';
+  BANNER_PADDING,
+  computeBannerLayout,
+  NOTICE_CLOSE_ICON_SIZE,
+  NOTICE_ENGLISH_FONT_SIZE,
+  NOTICE_FONT_SIZE,
+  NOTICE_ICON_SIZE,
+} from '../../domain/layout/bannerLayout';
+import { isCaptionTruncated } from '../../domain/layout/captionLayout';
+import { GAP } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';
@@ -18,9 +23,6 @@ import { IconBadge } from '../IconBadge';
 import { Fill, Row } from '../Stack';
 import { TapTarget } from './TapTarget';
 
-const PADDING = 12;
-const NOTICE_HEIGHT = 84;
-const MAX_FONT_SIZE = 44;
 const AUTO_DISMISS_DELAY_MS = 6000;
 
 const Overlay = styled.View`
@@ -29,24 +31,31 @@ const Overlay = styled.View`
 
 const Content = styled.View`
   align-self: stretch;
-  padding: 0 ${PADDING - 1}px;
+  padding: 0 ${BANNER_PADDING - 1}px;
 `;
 
 function Notice({ noticeCode }) {
   const { colors } = useTheme();
   return (
-    <Row $gap={8} style={{ height: NOTICE_HEIGHT }}>
-      <IconBadge isFilled Icon={VolumeX} tone="warning" size={44} />
-      <Fill>
-        <AppText isBold size={16}>
-          {strings.speaker.speechNotices[noticeCode]}
-        </AppText>
-        <EnglishLine size={12}>
-          {strings.speaker.speechNoticesEn[noticeCode]}
-        </EnglishLine>
-      </Fill>
-      <X size={22} color={colors.onSurfaceVariant} />
-    </Row>
+    <>
+      <Row $gap={GAP}>
+        <IconBadge
+          isFilled
+          Icon={VolumeX}
+          tone="warning"
+          size={NOTICE_ICON_SIZE}
+        />
+        <Fill>
+          <AppText isBold align="center" size={NOTICE_FONT_SIZE}>
+            {strings.speaker.speechNotices[noticeCode]}
+          </AppText>
+        </Fill>
+        <X size={NOTICE_CLOSE_ICON_SIZE} color={colors.onSurfaceVariant} />
+      </Row>
+      <EnglishLine align="center" size={NOTICE_ENGLISH_FONT_SIZE}>
+        {strings.speaker.speechNoticesEn[noticeCode]}
+      </EnglishLine>
+    </>
   );
 }
 
@@ -57,53 +66,17 @@ function getTestId(noticeCode) {
   return noticeCode === 'low_volume' ? 'volume-warning' : 'speech-error-banner';
 }
 
-/**
- * The whole message in large text, when it was not heard or does not fit its
- * tile or caption. After a failure it stays until a tap, another message or
- * another screen; otherwise it also leaves by itself, because it covers tiles.
- */
-export function MessageBanner({ captionLayout }) {
+function Banner({ message, noticeCode }) {
   const frame = useFrameLayout();
   const { targetLooks } = useTheme();
   const { captionStore } = useServices();
-  const caption = useCaption();
-  const { message, noticeCode, isBannerDismissed } = caption;
-
-  const isVisible =
-    message !== null &&
-    !isBannerDismissed &&
-    (noticeCode !== null ||
-      message.isTruncated ||
-      countLines(message.text, captionLayout.fontSize, captionLayout.width) >
-        captionLayout.maxLineCount);
-  const isTemporary =
-    isVisible && (noticeCode === null || noticeCode === 'low_volume');
-
-  useEffect(() => {
-    if (!isTemporary) {
-      return undefined;
-    }
-    const timer = setTimeout(captionStore.dismissBanner, AUTO_DISMISS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [caption, isTemporary, captionStore]);
-
-  if (!isVisible) {
-    return null;
-  }
-
-  const textBox = {
-    width: frame.fullWidth - 2 * PADDING,
-    height: frame.windowSize.height / 3,
-  };
-  const fontSize = fitFontSizeToBox(message.text, MAX_FONT_SIZE, textBox);
-  const textHeight =
-    countLines(message.text, fontSize, textBox.width) * getLineHeight(fontSize);
   const notice = strings.speaker.speechNotices[noticeCode];
+  const { fontSize, height } = computeBannerLayout(frame, message.text, notice);
 
   return (
     <Overlay
       aria-live="assertive"
-      style={{ top: frame.headerBottom + 8, start: frame.margins.start }}
+      style={{ top: frame.headerBottom + GAP, start: frame.margins.start }}
     >
       <TapTarget
         changesLayout
@@ -111,9 +84,9 @@ export function MessageBanner({ captionLayout }) {
           .filter(Boolean)
           .join('. ')}
         width={frame.fullWidth}
-        height={textHeight + PADDING + (notice ? NOTICE_HEIGHT : PADDING)}
+        height={height}
         look={notice ? targetLooks.warning : targetLooks.accent}
-        radius={radii.card}
+        radius={radii.button}
         testID={getTestId(noticeCode)}
         onPress={captionStore.dismissBanner}
       >
@@ -126,4 +99,36 @@ export function MessageBanner({ captionLayout }) {
       </TapTarget>
     </Overlay>
   );
+}
+
+/**
+ * The whole message in large text, when it was not heard or does not fit its
+ * tile or caption. After a failure it stays until a tap, another message or
+ * another screen; otherwise it also leaves by itself, because it covers tiles.
+ */
+export function MessageBanner({ captionLayout }) {
+  const { captionStore } = useServices();
+  const caption = useCaption();
+  const { message, noticeCode, isBannerDismissed } = caption;
+
+  const isVisible =
+    message !== null &&
+    !isBannerDismissed &&
+    (noticeCode !== null ||
+      message.isTruncated ||
+      isCaptionTruncated(message.text, captionLayout));
+  const isTemporary =
+    isVisible && (noticeCode === null || noticeCode === 'low_volume');
+
+  useEffect(() => {
+    if (!isTemporary) {
+      return undefined;
+    }
+    const timer = setTimeout(captionStore.dismissBanner, AUTO_DISMISS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [caption, isTemporary, captionStore]);
+
+  return isVisible ? (
+    <Banner message={message} noticeCode={noticeCode} />
+  ) : null;
 }

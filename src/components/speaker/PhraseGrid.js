@@ -1,5 +1,9 @@
 import { useMemo, useState } from 'react';
-import { computeTileGrid } from '../../domain/layout/tileLayout';
+import { getPageItems } from '../../domain/layout/gridLayout';
+import {
+  computeTileGrid,
+  fitShapeToLabels,
+} from '../../domain/layout/tileLayout';
 import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { PagedGrid } from './PagedGrid';
@@ -26,6 +30,10 @@ export function PhraseGrid({ phrases }) {
       }),
     [frame, phrases],
   );
+  const pageLabels = getPageItems(phrases, grid, pageIndex).map(
+    formatTileLabel,
+  );
+  const shape = fitShapeToLabels(grid.shape, pageLabels);
 
   return (
     <PagedGrid
@@ -34,7 +42,7 @@ export function PhraseGrid({ phrases }) {
       pageIndex={pageIndex}
       onPageChange={setPageIndex}
       renderItem={phrase => (
-        <PhraseTile key={phrase.phraseKey} phrase={phrase} shape={grid.shape} />
+        <PhraseTile key={phrase.phraseKey} phrase={phrase} shape={shape} />
       )}
     />
   );

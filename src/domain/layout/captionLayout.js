@@ -1,5 +1,5 @@
 import { BUNDLED_MESSAGES } from '../phraseCatalog';
-import { getLineHeight, measureTextWidth } from '../textMetrics';
+import { countLines, getLineHeight, measureTextWidth } from '../textMetrics';
 
 export const GEAR_SIZE = 48;
 export const HEADER_BADGE_SIZE = 40;
@@ -38,4 +38,8 @@ export function computeCaptionLayout(frame, isLarge) {
     : 1;
 
   return { isLarge, width, fontSize, englishFontSize, maxLineCount };
+}
+
+export function isCaptionTruncated(text, { fontSize, width, maxLineCount }) {
+  return countLines(text, fontSize, width) > maxLineCount;
 }

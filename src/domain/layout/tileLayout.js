@@ -94,7 +94,7 @@ export function computeTileGrid({ frame, labels, itemCount, maxColumnCount }) {
   const preferredHeight = Math.max(
     compactHeight,
     isRow
-      ? getRowPictureSize(width) + 2 * ROW_TILE_PADDING
+      ? getRowPictureSize(width) + 4 * TILE_PADDING
       : Math.min(width * PREFERRED_ASPECT_RATIO, MAX_PREFERRED_HEIGHT),
   );
   const maxHeight = Math.max(
@@ -113,5 +113,13 @@ export function computeTileGrid({ frame, labels, itemCount, maxColumnCount }) {
       height: grid.itemHeight,
       lineCount: countMaxLines(labels, shape),
     },
+  };
+}
+
+/** Frees the reserved lines that none of `labels` needs, which enlarges the pictures. */
+export function fitShapeToLabels(shape, labels) {
+  return {
+    ...shape,
+    lineCount: Math.min(shape.lineCount, countMaxLines(labels, shape)),
   };
 }

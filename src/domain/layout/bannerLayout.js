@@ -1,0 +1,37 @@
+import { countLines, fitFontSizeToBox, getLineHeight } from '../textMetrics';
+import { GAP } from './sizes';
+
+export const BANNER_PADDING = 12;
+export const NOTICE_ICON_SIZE = 40;
+export const NOTICE_CLOSE_ICON_SIZE = 22;
+export const NOTICE_FONT_SIZE = 16;
+export const NOTICE_ENGLISH_FONT_SIZE = 12;
+const MAX_FONT_SIZE = 44;
+
+function measureTextHeight(text, fontSize, width) {
+  return countLines(text, fontSize, width) * getLineHeight(fontSize);
+}
+
+function measureNoticeHeight(notice, width) {
+  const textWidth = width - NOTICE_ICON_SIZE - NOTICE_CLOSE_ICON_SIZE - 2 * GAP;
+  const textHeight = measureTextHeight(notice, NOTICE_FONT_SIZE, textWidth);
+  return (
+    Math.max(textHeight, NOTICE_ICON_SIZE) +
+    getLineHeight(NOTICE_ENGLISH_FONT_SIZE)
+  );
+}
+
+/** The size of a banner that shows all of `text`, above an optional `notice`. */
+export function computeBannerLayout(frame, text, notice) {
+  const width = frame.fullWidth - 2 * BANNER_PADDING;
+  const fontSize = fitFontSizeToBox(text, MAX_FONT_SIZE, {
+    width,
+    height: frame.windowSize.height / 3,
+  });
+  const noticeHeight = notice ? measureNoticeHeight(notice, width) : 0;
+
+  return {
+    fontSize,
+    height: measureTextHeight(text, fontSize, width) + noticeHeight + 2 * GAP,
+  };
+}
