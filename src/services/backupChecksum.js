@@ -1,17 +1,15 @@
-import { ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
 
 /** Small enough for an interpreter to checksum in a frame or two. */
 export const CHUNK_BYTES = 256 * 1024;
 
-/** An incremental CRC-32, which fflate exposes only through a ZIP entry. */
+/** An incremental CRC-32 with an unsigned digest. */
 export function createChecksum() {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
+  let signedCrc = 0;
   return {
-    update: bytes => entry.push(bytes),
-    digest() {
-      entry.push(new Uint8Array(0), true);
-      return new Uint32Array([entry.crc])[0];
+    update(bytes) {
+      signedCrc = computeCrc32(bytes, signedCrc);
     },
+    digest: () => Uint32Array.of(signedCrc)[0],
   };
 }

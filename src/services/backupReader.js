@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 import {
   BackupError,
   CHECKSUM_BYTES,
@@ -45,7 +43,9 @@ export async function readBackupFile(files, file, task) {
   await verifyChecksum(files, file, task);
 
   const { status, document } = parseDocument(
-    strFromU8(await files.readUriRange(uri, HEADER_BYTES, documentByteCount)),
+    new TextDecoder().decode(
+      await files.readUriRange(uri, HEADER_BYTES, documentByteCount),
+    ),
   );
   if (status === 'newer_version') {
     throw new BackupError('newer_version');

@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-
 import {
   encodeChecksum,
   encodeHeader,
@@ -37,7 +35,7 @@ export async function writeBackupFile(files, sourceDocument, task) {
     sourceDocument,
   );
   const createdAt = new Date();
-  const documentBytes = strToU8(JSON.stringify(document));
+  const documentBytes = new TextEncoder().encode(JSON.stringify(document));
   const documentByteCount = documentBytes.length;
   const mediaByteCount = countMediaBytes(document.customPhrases);
   const header = encodeHeader({ createdAt, documentByteCount, mediaByteCount });

@@ -72,8 +72,14 @@ export const about = {
       purpose: 'مكتبات مفتوحة المصدر',
       source: 'React Native, React, Expo',
       detail:
-        'React Navigation, styled-components, Zustand, Valibot, fflate, nanoid, escape-html, Async Storage, Gesture Handler, Get Random Values, Linear Gradient, Modal, Safe Area Context, Screens, Sound, SVG, Toast Message',
+        'React Navigation, styled-components, Zustand, Valibot, nanoid, escape-html, Async Storage, Gesture Handler, Get Random Values, Linear Gradient, Modal, Safe Area Context, Screens, Sound, SVG, Toast Message',
       licence: 'MIT',
+    },
+    {
+      purpose: 'فحص النسخ الاحتياطية',
+      source: 'crc-32',
+      detail: 'SheetJS',
+      licence: 'Apache-2.0',
     },
   ],
 };

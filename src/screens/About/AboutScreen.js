@@ -9,7 +9,6 @@ import appConfig from '../../../app.json';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { CarerFrame } from '../../components/CarerFrame';
-import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { strings } from '../../i18n/strings';
@@ -30,13 +29,20 @@ const Heading = styled.View`
   padding: 12px 0 4px;
 `;
 
+const AppIcon = styled.Image`
+  width: 88px;
+  height: 88px;
+  border: 1px solid ${({ theme }) => theme.colors.outline};
+  border-radius: 20px;
+`;
+
 export function AboutScreen() {
   const labels = strings.about;
 
   return (
     <CarerFrame title={labels.title} testID="about-screen">
       <Heading>
-        <IconBadge isFilled Icon={AudioLines} size={72} />
+        <AppIcon source={require('../../assets/appIcon.png')} />
         <AppText isBold size={28} align="center">
           {strings.common.appName}
         </AppText>
