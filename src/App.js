@@ -6,6 +6,7 @@ import { StorageNotice } from './components/StorageNotice';
 import { ServicesContext } from './context/ServicesContext';
 import { useAppState, useSetting } from './context/useAppState';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { usePreventAppExit } from './hooks/usePreventAppExit';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ErrorBoundary } from './screens/Crash/ErrorBoundary';
 import { createServices } from './services/createServices';
@@ -28,6 +29,7 @@ function ThemedApp() {
     [darkTheme, fontStep],
   );
   useAppLifecycle();
+  usePreventAppExit();
 
   return (
     <ThemeProvider theme={theme}>

@@ -9,6 +9,15 @@ const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
 // The dots of a final ya and stacked diacritics extend this far past the font's
 // line box. Padding keeps them unclipped, and a negative margin cancels its size.
 const OVERHANG_RATIO = 0.06;
+const LATIN_BEFORE_ARABIC = /^[^a-zء-ي]*[a-z].*[ء-ي]/i;
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+// The first letter sets the word order, so Arabic that opens with a Latin word needs a mark.
+function markReadingDirection(children) {
+  return typeof children === 'string' && LATIN_BEFORE_ARABIC.test(children)
+    ? RIGHT_TO_LEFT_MARK + children
+    : children;
+}
 
 /**
  * `size` overrides the size of `variant`. `color` is a palette token name or a
@@ -21,6 +30,7 @@ export function AppText({
   color = 'onSurface',
   align = 'start',
   style,
+  children,
   ...textProps
 }) {
   const { colors, variantScale } = useTheme();
@@ -39,6 +49,8 @@ export function AppText({
   };
 
   return (
-    <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />
+    <Text allowFontScaling={false} style={[textStyle, style]} {...textProps}>
+      {markReadingDirection(children)}
+    </Text>
   );
 }

@@ -3,7 +3,7 @@ import { radii } from '../theme/theme';
 
 export const Card = styled.View`
   overflow: hidden;
-  padding: ${({ $isPadded }) => ($isPadded ? 16 : 0)}px;
+  ${({ $isPadded }) => $isPadded && 'padding: 16px;'}
   border: 1px solid ${({ theme }) => theme.colors.outline};
   border-radius: ${radii.card}px;
   background-color: ${({ theme }) => theme.colors.surface};

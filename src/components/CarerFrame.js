@@ -23,7 +23,7 @@ const Header = styled.View`
   min-height: ${({ $insets }) => $insets.top + 56}px;
   flex-direction: row;
   align-items: center;
-  padding: ${({ $insets }) => $insets.top}px 4px 0;
+  padding: ${({ $insets }) => $insets.top}px 4px 4px;
   border-bottom-width: 1px;
   border-color: ${({ theme }) => theme.colors.outline};
   background-color: ${({ theme }) => theme.colors.surface};

@@ -50,6 +50,8 @@ function NoticePanel({ title, message }) {
           Icon={X}
           label={strings.common.close}
           color="onSurface"
+          // The toast would otherwise take over a tap that moves 2 dp.
+          cancelable={false}
           onPress={documentStore.dismissNotice}
         />
       </Row>

@@ -1,30 +1,27 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../context/useAppState';
 
-/** Keeps the display on while the calling screen has focus: the speaker may be unable to unlock it. */
-export function useKeepAwake() {
+/** Keeps the display on while `isScreenVisible`: the speaker may be unable to unlock it. */
+export function useKeepAwake(isScreenVisible) {
   const { keepAwake } = useServices();
-  const isEnabled = useSetting('keepAwake');
+  const isEnabled = useSetting('keepAwake') && isScreenVisible;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) {
-        return undefined;
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    keepAwake.activate();
+    // Android may have replaced the Activity that held the flag.
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        keepAwake.activate();
       }
-      keepAwake.activate();
-      // Android may have replaced the Activity that held the flag.
-      const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'active') {
-          keepAwake.activate();
-        }
-      });
-      return () => {
-        subscription.remove();
-        keepAwake.deactivate();
-      };
-    }, [isEnabled, keepAwake]),
-  );
+    });
+    return () => {
+      subscription.remove();
+      keepAwake.deactivate();
+    };
+  }, [isEnabled, keepAwake]);
 }

@@ -1,6 +1,8 @@
 import { useLayoutEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
+const UNREACHABLE_DISTANCE = 10000;
+
 /**
  * A gesture that only reports the touches on its view. Pressable is not used:
  * on Android it follows the first finger alone, so a resting palm would silence
@@ -16,7 +18,7 @@ export function useTouchGesture(gestureId, handlers) {
   return useMemo(
     () =>
       Gesture.Pan()
-        .manualActivation(true)
+        .minDistance(UNREACHABLE_DISTANCE)
         .runOnJS(true)
         .withTestId(gestureId)
         .onTouchesDown(event =>

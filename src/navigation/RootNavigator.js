@@ -2,11 +2,9 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
-import { BackHandler } from 'react-native';
+import { useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { strings } from '../i18n/strings';
@@ -21,6 +19,8 @@ import { UsageLogScreen } from '../screens/UsageLog/UsageLogScreen';
 import { SpeakerNavigator } from './SpeakerNavigator';
 
 const Stack = createNativeStackNavigator();
+// iOS cannot present the discard dialog while a swipe back is being cancelled.
+const EDITOR_OPTIONS = { gestureEnabled: false };
 
 function createNavigationTheme(isDark, colors) {
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -32,7 +32,6 @@ function createNavigationTheme(isDark, colors) {
 
 export function RootNavigator() {
   const { isDark, colors } = useTheme();
-  const navigationRef = useNavigationContainerRef();
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
     () => createNavigationTheme(isDark, colors),
@@ -45,18 +44,8 @@ export function RootNavigator() {
     headerShown: false,
   };
 
-  // Back on the first screen would close the app, and the speaker may be unable to reopen it.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => !navigationRef.canGoBack(),
-    );
-    return () => subscription.remove();
-  }, [navigationRef]);
-
   return (
     <NavigationContainer
-      ref={navigationRef}
       direction="rtl"
       documentTitle={{ formatter: () => strings.common.appName }}
       theme={theme}
@@ -67,7 +56,11 @@ export function RootNavigator() {
         <Stack.Screen name="UsageLog" component={UsageLogScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="PhraseList" component={PhraseListScreen} />
-        <Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />
+        <Stack.Screen
+          name="PhraseEditor"
+          component={PhraseEditorScreen}
+          options={EDITOR_OPTIONS}
+        />
         <Stack.Screen name="SoundCheck" component={SoundCheckScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

@@ -21,7 +21,11 @@ export function createCaptionStore() {
         store.setState({ noticeCode: 'low_volume' });
       }
     },
-    dismissBanner: () => store.setState({ isBannerDismissed: true }),
+    dismissBanner() {
+      if (!store.getState().isBannerDismissed) {
+        store.setState({ isBannerDismissed: true });
+      }
+    },
     clear: () => store.setState(EMPTY_STATE),
   };
 }

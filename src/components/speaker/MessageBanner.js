@@ -1,6 +1,7 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../context/ServicesContext';
 import { useCaption } from '../../context/useCaption';
@@ -73,9 +74,14 @@ function Banner({ message, noticeCode }) {
   const notice = strings.speaker.speechNotices[noticeCode];
   const { fontSize, height } = computeBannerLayout(frame, message.text, notice);
 
+  useEffect(() => {
+    if (notice) {
+      AccessibilityInfo.announceForAccessibility(notice);
+    }
+  }, [notice]);
+
   return (
     <Overlay
-      aria-live="assertive"
       style={{ top: frame.headerBottom + GAP, start: frame.margins.start }}
     >
       <TapTarget

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { computeCaptionLayout } from '../../domain/layout/captionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
@@ -30,7 +31,7 @@ export function SpeakerFrame({
     frame,
     frame.isOneHanded && !isReadingContentPinned,
   );
-  useKeepAwake();
+  useKeepAwake(useIsFocused());
 
   return (
     <Screen>

@@ -17,11 +17,6 @@ import { useSpeakMessage } from '../../hooks/useSpeakMessage';
 import { strings } from '../../i18n/strings';
 import { SpeakerButton } from './SpeakerButton';
 
-// From the right. Back is on the side of the hand; Help is never at an edge,
-// where loss of visual field hides it; Yes is always to the right of No.
-const BUTTON_ORDER = ['back', 'help', 'yes', 'no'];
-const LEFT_HANDED_BUTTON_ORDER = ['yes', 'no', 'help', 'back'];
-
 const Bar = styled.View`
   flex-direction: row;
   padding-top: ${GAP - 1}px;
@@ -30,42 +25,61 @@ const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
-export const Toolbar = memo(function ToolbarView({ isHome, onBack, onHelp }) {
-  const frame = useFrameLayout();
+const MESSAGE_BUTTONS = {
+  help: { Icon: BellRing, message: HELP_MESSAGE },
+  yes: { Icon: Check, message: YES_MESSAGE },
+  no: { Icon: X, message: NO_MESSAGE },
+};
+
+const MessageButton = memo(function MessageButtonView({
+  name,
+  width,
+  onSpoken,
+}) {
   const speakMessage = useSpeakMessage();
-  const order = frame.isLeftHanded ? LEFT_HANDED_BUTTON_ORDER : BUTTON_ORDER;
+  const { Icon, message } = MESSAGE_BUTTONS[name];
+
+  function handlePress() {
+    speakMessage(message);
+    onSpoken?.();
+  }
+
+  return (
+    <SpeakerButton
+      Icon={Icon}
+      label={message.text}
+      lookName={name}
+      width={width}
+      testID={`toolbar-${name}`}
+      onPress={handlePress}
+    />
+  );
+});
+
+export function Toolbar({ isHome, onBack, onHelp }) {
+  const frame = useFrameLayout();
   const gap = frame.isOneHanded ? NARROW_GAP : GAP;
+  const width = divideLength(frame.content.width, 4, gap);
 
-  const buttons = {
-    back: {
-      Icon: isHome ? House : ArrowRight,
-      label: isHome ? strings.speaker.home : strings.common.back,
-      lookName: isHome ? 'accent' : 'neutral',
-      onPress: onBack,
-    },
-    help: {
-      Icon: BellRing,
-      label: HELP_MESSAGE.text,
-      lookName: 'help',
-      onPress() {
-        speakMessage(HELP_MESSAGE);
-        onHelp();
-      },
-    },
-    yes: {
-      Icon: Check,
-      label: YES_MESSAGE.text,
-      lookName: 'yes',
-      onPress: () => speakMessage(YES_MESSAGE),
-    },
-    no: {
-      Icon: X,
-      label: NO_MESSAGE.text,
-      lookName: 'no',
-      onPress: () => speakMessage(NO_MESSAGE),
-    },
-  };
+  const back = (
+    <SpeakerButton
+      key="back"
+      Icon={isHome ? House : ArrowRight}
+      label={isHome ? strings.speaker.home : strings.common.back}
+      lookName={isHome ? 'accent' : 'neutral'}
+      width={width}
+      testID="toolbar-back"
+      onPress={onBack}
+    />
+  );
+  const help = (
+    <MessageButton key="help" name="help" width={width} onSpoken={onHelp} />
+  );
+  const yes = <MessageButton key="yes" name="yes" width={width} />;
+  const no = <MessageButton key="no" name="no" width={width} />;
 
+  // From the right. Back is on the side of the hand; Help is never at an edge,
+  // where loss of visual field hides it; Yes is always to the right of No.
   return (
     <Bar
       style={{
@@ -74,14 +88,7 @@ export const Toolbar = memo(function ToolbarView({ isHome, onBack, onHelp }) {
         paddingStart: frame.contentStart,
       }}
     >
-      {order.map(name => (
-        <SpeakerButton
-          key={name}
-          testID={`toolbar-${name}`}
-          width={divideLength(frame.content.width, order.length, gap)}
-          {...buttons[name]}
-        />
-      ))}
+      {frame.isLeftHanded ? [yes, no, help, back] : [back, help, yes, no]}
     </Bar>
   );
-});
+}

@@ -6,6 +6,7 @@ import { SpeakerButton } from '../../components/speaker/SpeakerButton';
 import { Column } from '../../components/Stack';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { strings } from '../../i18n/strings';
 
 const RETRY_GAP = 16;
@@ -16,6 +17,7 @@ const TitleArea = styled.View`
 
 /** Replaces the navigator after a rendering error. The speaker can still answer. */
 export function CrashScreen({ onRetry }) {
+  useKeepAwake(true);
   const frame = useFrameLayout();
   const contentTop = frame.headerBottom + frame.readingHeight;
   const answersHeight =

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import { useServices } from '../../context/ServicesContext';
 import { selectMostUsed } from '../../domain/mostUsed';
 import { listPhrases } from '../../domain/phraseCatalog';
@@ -21,13 +22,15 @@ export function useMostUsedPhrases() {
     readMostUsedPhrases(documentStore),
   );
 
-  useEffect(
-    () =>
-      navigation.addListener('focus', () =>
-        setPhrases(readMostUsedPhrases(documentStore)),
-      ),
-    [navigation, documentStore],
-  );
+  useEffect(() => {
+    function refreshPhrases() {
+      const nextPhrases = readMostUsedPhrases(documentStore);
+      if (!shallow(phrases, nextPhrases)) {
+        setPhrases(nextPhrases);
+      }
+    }
+    return navigation.addListener('focus', refreshPhrases);
+  }, [navigation, documentStore, phrases]);
 
   return phrases;
 }

@@ -23,7 +23,7 @@ const Panel = styled(Card)`
 `;
 
 const Header = styled(Row)`
-  padding: 8px 0;
+  padding-vertical: 8px;
   padding-start: 16px;
   padding-end: 4px;
   border-bottom-width: 1px;

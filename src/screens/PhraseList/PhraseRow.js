@@ -25,7 +25,7 @@ const EditTarget = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  padding: 12px 0;
+  padding-vertical: 12px;
   padding-start: 12px;
 `;
 

@@ -31,7 +31,7 @@ export function CheckCard({
   const hasFailed = status === 'failed';
 
   return (
-    <View aria-live="polite" testID={testID}>
+    <View aria-live="polite" collapsable={false} testID={testID}>
       <ActionCard
         Icon={Icon}
         tone={hasFailed ? 'error' : 'primary'}

@@ -32,7 +32,7 @@ const SOURCE_ICONS = {
 // A virtualised list has no view around a section, so each row draws its own
 // part of the day's card.
 const Container = styled(Row)`
-  padding: 8px 0;
+  padding-vertical: 8px;
   padding-start: 12px;
   border: 1px solid ${({ theme }) => theme.colors.outline};
   border-top-width: ${({ $isFirst }) => ($isFirst ? 1 : 0)}px;
