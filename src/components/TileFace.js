@@ -1,4 +1,4 @@
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 import {
   computeTileFace,
   ROW_TILE_PADDING,
@@ -6,31 +6,26 @@ import {
 } from '../domain/layout/tileLayout';
 import { AppText } from './AppText';
 import { PhrasePicture } from './PhrasePicture';
-import { Fill } from './Stack';
 
-const RowFace = styled.View`
-  flex: 1;
-  align-self: stretch;
-  flex-direction: row;
-  align-items: center;
-  gap: ${ROW_TILE_PADDING}px;
-  padding: 0 ${ROW_TILE_PADDING - 1}px;
-`;
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ROW_TILE_PADDING,
+    paddingHorizontal: ROW_TILE_PADDING - 1,
+  },
+  rowLabel: { flex: 1 },
+  stackedLabel: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: TILE_PADDING - 1,
+    marginBottom: -TILE_PADDING,
+  },
+});
 
-const StackedFace = styled.View`
-  flex: 1;
-  align-self: stretch;
-  align-items: center;
-  justify-content: center;
-  padding: ${TILE_PADDING}px ${TILE_PADDING - 1}px 0;
-`;
-
-const StackedLabel = styled.View`
-  align-self: stretch;
-  justify-content: center;
-`;
-
-/** The picture and label inside the 1 dp border of a tile. See tileLayout for `shape`. */
+/** The content of a tile that centres it inside a 1 dp border. See tileLayout for `shape`. */
 export function TileFace({ label, picture, category, shape }) {
   const { pictureSize, lineCount, labelHeight } = computeTileFace(label, shape);
   const image = (
@@ -42,6 +37,7 @@ export function TileFace({ label, picture, category, shape }) {
       align={shape.isRow ? 'start' : 'center'}
       numberOfLines={lineCount}
       size={shape.fontSize}
+      style={shape.isRow && styles.rowLabel}
       textBreakStrategy="simple"
     >
       {label}
@@ -49,14 +45,14 @@ export function TileFace({ label, picture, category, shape }) {
   );
 
   return shape.isRow ? (
-    <RowFace>
+    <View style={styles.row}>
       {image}
-      <Fill>{text}</Fill>
-    </RowFace>
+      {text}
+    </View>
   ) : (
-    <StackedFace>
+    <>
       {image}
-      <StackedLabel style={{ height: labelHeight }}>{text}</StackedLabel>
-    </StackedFace>
+      <View style={[styles.stackedLabel, { height: labelHeight }]}>{text}</View>
+    </>
   );
 }

@@ -1,25 +1,22 @@
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
 import { useTap } from '../../hooks/useTap';
 import { radii } from '../../theme/theme';
 
-const DISABLED_OPACITY = 0.4;
-
-const Surface = styled.View`
-  align-items: center;
-  justify-content: center;
-  border-width: 1px;
-`;
-
-const Ring = styled.View`
-  position: absolute;
-  top: -1px;
-  bottom: -1px;
-  start: -1px;
-  end: -1px;
-  border-width: 4px;
-  pointer-events: none;
-`;
+// A screen mounts up to 44 of these, so they skip the styled wrapper.
+const styles = StyleSheet.create({
+  surface: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
+  ring: {
+    position: 'absolute',
+    top: -1,
+    bottom: -1,
+    start: -1,
+    end: -1,
+    borderWidth: 4,
+    pointerEvents: 'none',
+  },
+  disabled: { opacity: 0.4 },
+});
 
 /**
  * The base of every speaker control. `look` comes from theme.targetLooks.
@@ -60,12 +57,11 @@ export function TapTarget({
     borderColor: look.border,
     backgroundColor: isHighlighted ? look.highlightFill : look.fill,
     boxShadow: look.shadow,
-    opacity: disabled ? DISABLED_OPACITY : 1,
   };
 
   return (
     <GestureDetector gesture={gesture}>
-      <Surface
+      <View
         accessible
         focusable
         accessibilityRole="button"
@@ -73,19 +69,22 @@ export function TapTarget({
         aria-disabled={disabled}
         aria-selected={isSelected}
         nativeID={targetId}
-        style={surfaceStyle}
+        style={[styles.surface, surfaceStyle, disabled && styles.disabled]}
         testID={testID}
         onAccessibilityTap={tapWithoutTouch}
         onClick={handleClick}
       >
         {children}
         {(isHighlighted || isSelected) && (
-          <Ring
-            style={{ borderRadius: radius, borderColor: look.ring }}
+          <View
+            style={[
+              styles.ring,
+              { borderRadius: radius, borderColor: look.ring },
+            ]}
             testID="tap-highlight"
           />
         )}
-      </Surface>
+      </View>
     </GestureDetector>
   );
 }
