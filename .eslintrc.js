@@ -42,6 +42,11 @@ module.exports = {
   extends: ['@react-native', 'plugin:react-native-a11y/basic'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: {
+    performance: 'readonly',
+    TextDecoder: 'readonly',
+    TextEncoder: 'readonly',
+  },
   ignorePatterns: ['/android/', '/ios/', '/build/', '/dev/dist/', '!.*.js'],
   rules: {
     'import/no-restricted-paths': [
@@ -83,7 +88,18 @@ module.exports = {
     {
       files: ['src/domain/**/*.js'],
       rules: {
-        'no-restricted-imports': ['error', { patterns: ['react*', 'expo*'] }],
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              'react*',
+              '@react*',
+              'expo*',
+              'styled-components*',
+              'zustand*',
+            ],
+          },
+        ],
       },
     },
     {

@@ -3,7 +3,7 @@ import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
-import { Fill } from '../src/components/Stack';
+import { Fill } from '../src/components/Flex';
 
 function measureBody() {
   const { clientWidth, clientHeight } = document.body;

@@ -7,7 +7,7 @@ import { strings } from '../i18n/strings';
 import { AppText } from './AppText';
 import { EnglishLine } from './EnglishLine';
 import { IconButton } from './IconButton';
-import { Fill } from './Stack';
+import { Fill } from './Flex';
 
 const MAX_CONTENT_WIDTH = 680;
 

@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { EnglishLine } from './EnglishLine';
 import { IconBadge } from './IconBadge';
-import { Column } from './Stack';
+import { Column } from './Flex';
 
 const Panel = styled(Card)`
   width: 100%;

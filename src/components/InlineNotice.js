@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { radii } from '../theme/theme';
 import { AppText } from './AppText';
 import { EnglishLine } from './EnglishLine';
-import { Fill } from './Stack';
+import { Fill } from './Flex';
 
 const TONE_ICONS = {
   primary: Info,

@@ -3,7 +3,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { AppText } from './AppText';
 import { EnglishLine } from './EnglishLine';
 import { IconBadge } from './IconBadge';
-import { Fill } from './Stack';
+import { Fill } from './Flex';
 import { Touchable } from './Touchable';
 
 const Content = styled.View`

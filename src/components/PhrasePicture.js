@@ -7,6 +7,8 @@ import { getCategoryTint } from '../theme/palettes';
 
 const PICTOGRAM_RATIO = 0.86;
 const MIN_PADDED_SIZE = 40;
+// These have a background of their own.
+const FULL_BLEED_ICONS = /^(body|number)_/;
 const CORNER_RATIO = 0.24;
 
 /** A photo, or a pictogram on the tint of `category`. A missing picture gets the default pictogram. */
@@ -39,8 +41,7 @@ export const PhrasePicture = memo(function PhrasePictureView({
   const icon = Object.hasOwn(pictograms, picture?.icon)
     ? picture.icon
     : 'custom_default';
-  // The body figure is cropped at the edge of its image, so it fills the frame.
-  const isPadded = size >= MIN_PADDED_SIZE && !icon.startsWith('body_');
+  const isPadded = size >= MIN_PADDED_SIZE && !FULL_BLEED_ICONS.test(icon);
   const imageSize = isPadded ? size * PICTOGRAM_RATIO : size;
   return (
     <View

@@ -13,7 +13,7 @@ import { strings } from '../i18n/strings';
 import { radii } from '../theme/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Fill, Row } from './Stack';
+import { Fill, Row } from './Flex';
 
 // The header stays uncovered: it has the spoken text and the gear.
 const HEADER_CLEARANCE = 64;

@@ -8,12 +8,20 @@ const LINE_HEIGHT_RATIO = 1.5;
 // Covers kerning and per-glyph rounding.
 const SAFETY_FACTOR = 1.03;
 const EMOJI_WIDTH = 1250;
+const FORM_INDEXES = { isolated: 0, final: 1, initial: 2, medial: 3 };
 const DIACRITICS = /[\u064b-\u065f\u0670]/g;
 const JOINS_PREVIOUS = /[آ-ي]/;
 const JOINS_NEXT = /[ئبت-خس-هىي]/;
 
 function areJoined(character = '', nextCharacter = '') {
   return JOINS_NEXT.test(character) && JOINS_PREVIOUS.test(nextCharacter);
+}
+
+function getFormIndex(joinsPrevious, joinsNext) {
+  if (joinsPrevious) {
+    return joinsNext ? FORM_INDEXES.medial : FORM_INDEXES.final;
+  }
+  return joinsNext ? FORM_INDEXES.initial : FORM_INDEXES.isolated;
 }
 
 export function getLineHeight(fontSize) {
@@ -24,9 +32,10 @@ export function measureTextWidth(text, fontSize) {
   const characters = [...text.replace(DIACRITICS, '')];
   let width = 0;
   characters.forEach((character, index) => {
-    const formIndex =
-      (areJoined(characters[index - 1], character) ? 1 : 0) +
-      (areJoined(character, characters[index + 1]) ? 2 : 0);
+    const formIndex = getFormIndex(
+      areJoined(characters[index - 1], character),
+      areJoined(character, characters[index + 1]),
+    );
     width += glyphWidths[character]?.[formIndex] ?? EMOJI_WIDTH;
   });
   return (width / 1000) * fontSize * SAFETY_FACTOR;

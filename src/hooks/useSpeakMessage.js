@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
-import { usePreviewMessage } from './usePreviewMessage';
+import { usePlayMessage } from './usePlayMessage';
 
 /**
  * The one path from a tap to speech. The audio is requested first. The message
@@ -9,16 +9,16 @@ import { usePreviewMessage } from './usePreviewMessage';
  */
 export function useSpeakMessage() {
   const { speaker, captionStore, appActions } = useServices();
-  const playMessage = usePreviewMessage();
+  const playMessage = usePlayMessage();
 
   return useCallback(
-    (message, { isRepeat = false } = {}) => {
+    (message, { isRepeat = false, isTileTruncated = false } = {}) => {
       playMessage(message).then(({ status, errorCode }) => {
         if (status === 'failed') {
-          captionStore.showMessage(message, errorCode);
+          captionStore.showMessage({ message, noticeCode: errorCode });
         }
       });
-      captionStore.showMessage(message);
+      captionStore.showMessage({ message, isTileTruncated });
       if (!isRepeat) {
         appActions.recordMessage(message);
       }

@@ -13,7 +13,3 @@ export function formatCount(count, forms) {
   }
   return `${count} ${lastTwoDigits >= 3 ? forms.few : forms.other}`;
 }
-
-export function formatArabicIndicDigits(text) {
-  return text.replace(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]);
-}

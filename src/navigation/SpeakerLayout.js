@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
+import { Greeting } from '../components/speaker/Greeting';
 import { findSection } from '../components/speaker/sections';
 import { SpeakerFrame } from '../components/speaker/SpeakerFrame';
+import { SpellingStrip } from '../components/speaker/SpellingStrip';
 import { Toolbar } from '../components/speaker/Toolbar';
 import { GAP } from '../domain/layout/sizes';
 import { useFrameLayout } from '../hooks/useFrameLayout';
-import { Greeting } from '../screens/Home/Greeting';
-import { SpellingStrip } from '../screens/Spelling/SpellingStrip';
 
 /** Connects the speaker frame to the focused route of the speaker stack. */
 export function SpeakerLayout({ state, navigation, children }) {

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 const EMPTY_STATE = {
   message: null,
   noticeCode: null,
+  isTileTruncated: false,
   isBannerDismissed: false,
 };
 
@@ -12,9 +13,7 @@ export function createCaptionStore() {
 
   return {
     ...store,
-    showMessage(message, noticeCode = null) {
-      store.setState({ message, noticeCode, isBannerDismissed: false });
-    },
+    showMessage: caption => store.setState({ ...EMPTY_STATE, ...caption }),
     showLowVolume(message) {
       const state = store.getState();
       if (state.message === message && state.noticeCode === null) {

@@ -4,7 +4,10 @@ import { applySuggestion } from '../domain/wordPrediction/wordPredictor';
 
 const EMPTY_STATE = { text: '', clearedText: '', isLimitReached: false };
 
-/** The Spelling Board's strip. It outlives the screen, but is never stored. */
+/**
+ * The Spelling Board's strip. It outlives the screen, but is never stored.
+ * `clearedText` survives further typing, so Undo returns once that is deleted.
+ */
 export function createSpellingStore() {
   const store = createStore(() => EMPTY_STATE);
 

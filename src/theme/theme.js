@@ -1,6 +1,6 @@
 import { getFontStepSizes } from '../domain/layout/sizes';
 import { darkPalette, lightPalette } from './palettes';
-import { createTargetLooks } from './targetLooks';
+import { createTargetVariants } from './targetVariants';
 
 export const fonts = {
   regular: 'IBMPlexSansArabic-Regular',
@@ -28,7 +28,7 @@ export function createTheme({ darkTheme, fontStep }) {
   return {
     isDark: darkTheme,
     colors,
-    targetLooks: createTargetLooks(colors),
+    targetVariants: createTargetVariants(colors),
     fontScale: getFontStepSizes(fontStep).fontScale,
     variantScale: VARIANT_SCALES[fontStep - 1],
   };

@@ -155,6 +155,15 @@ describe('the volume warning', () => {
     expect(screen.queryByTestId('volume-warning')).toBeNull();
   });
 
+  test('shows on the pain display, which covers the banner', async () => {
+    const { speaker } = await renderSection('pain');
+    speaker.setVolume(0);
+
+    await pressTestId('pain-9');
+
+    expect(screen.getByTestId('pain-display')).toHaveTextContent(/مكتوم/);
+  });
+
   test('is absent at an audible volume', async () => {
     await renderApp();
 

@@ -20,7 +20,7 @@ const BASE_FONT_SIZE = 56;
 /** Yes and No, filling `width` by `height`. */
 export function AnswerTiles({ width, height }) {
   const { minTileSize, fontScale, isOneHanded } = useFrameLayout();
-  const { targetLooks } = useTheme();
+  const { targetVariants } = useTheme();
   const speakMessage = useSpeakMessage();
   const grid = computeGridLayout({
     width,
@@ -46,20 +46,20 @@ export function AnswerTiles({ width, height }) {
           label={message.text}
           width={grid.itemWidth}
           height={grid.itemHeight}
-          look={targetLooks[name]}
+          variant={targetVariants[name]}
           radius={28}
           testID={`answer-${name}`}
           onPress={() => speakMessage(message)}
         >
           <Icon
-            color={targetLooks[name].content}
+            color={targetVariants[name].content}
             size={grid.itemHeight * 0.42}
             strokeWidth={3}
           />
           <AppText
             isBold
             align="center"
-            color={targetLooks[name].content}
+            color={targetVariants[name].content}
             size={fontSize}
           >
             {message.text}

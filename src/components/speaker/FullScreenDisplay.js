@@ -1,10 +1,13 @@
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
+import { useCaption } from '../../context/useCaption';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
 import { AppModal } from '../AppModal';
+import { InlineNotice } from '../InlineNotice';
 import { SpeakerButton } from './SpeakerButton';
 
 const PADDING = 16;
@@ -19,6 +22,13 @@ const Content = styled.View`
   flex: 1;
   justify-content: center;
   padding: ${PADDING}px;
+`;
+
+const NoticeOverlay = styled.View`
+  position: absolute;
+  top: 8px;
+  start: 0;
+  end: 0;
 `;
 
 const CloseRow = styled.View`
@@ -46,6 +56,7 @@ export function FullScreenDisplay({
   children,
 }) {
   const frame = useFrameLayout();
+  const { noticeCode } = useCaption();
 
   return (
     <AppModal style={MODAL_STYLE} hasBackdrop={false} onClose={onClose}>
@@ -66,6 +77,16 @@ export function FullScreenDisplay({
           }}
         >
           {children}
+          {noticeCode && (
+            <NoticeOverlay>
+              <InlineNotice
+                tone="warning"
+                Icon={VolumeX}
+                text={strings.speaker.speechNotices[noticeCode]}
+                textEn={strings.speaker.speechNoticesEn[noticeCode]}
+              />
+            </NoticeOverlay>
+          )}
         </Content>
         <CloseRow style={{ paddingStart: frame.contentStart }}>
           <SpeakerButton

@@ -1,4 +1,4 @@
-import { Column, Row } from '../Stack';
+import { Column, Row } from '../Flex';
 
 // Explicit rows, because flex-wrap drops a column when fractional widths round up.
 export function GridRows({ items, columnCount, gap, renderItem }) {

@@ -12,7 +12,7 @@ import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
 import { strings } from '../../i18n/strings';
 import { IconBadge } from '../IconBadge';
-import { Fill, Row } from '../Stack';
+import { Fill, Row } from '../Flex';
 import { CaptionText } from './CaptionText';
 import { MessageDisplay } from './MessageDisplay';
 import { TapTarget } from './TapTarget';
@@ -24,7 +24,7 @@ const Content = styled(Row)`
 /** Tapping the caption repeats it and shows it full-screen, except in one-handed mode. */
 export function HeaderCaption({ layout }) {
   const frame = useFrameLayout();
-  const { targetLooks } = useTheme();
+  const { targetVariants } = useTheme();
   const speakMessage = useSpeakMessage();
   const { message, noticeCode } = useCaption();
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
@@ -57,7 +57,7 @@ export function HeaderCaption({ layout }) {
         label={strings.speaker.formatRepeatLabel(message.text)}
         width={frame.fullWidth - GEAR_SIZE}
         height={frame.headerBottom - frame.headerTop}
-        look={targetLooks.flat}
+        variant={targetVariants.flat}
         onPress={repeatMessage}
       >
         {content}

@@ -21,7 +21,7 @@ import { radii } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { EnglishLine } from '../EnglishLine';
 import { IconBadge } from '../IconBadge';
-import { Fill, Row } from '../Stack';
+import { Fill, Row } from '../Flex';
 import { TapTarget } from './TapTarget';
 
 const AUTO_DISMISS_DELAY_MS = 6000;
@@ -69,7 +69,7 @@ function getTestId(noticeCode) {
 
 function Banner({ message, noticeCode }) {
   const frame = useFrameLayout();
-  const { targetLooks } = useTheme();
+  const { targetVariants } = useTheme();
   const { captionStore } = useServices();
   const notice = strings.speaker.speechNotices[noticeCode];
   const { fontSize, height } = computeBannerLayout(frame, message.text, notice);
@@ -91,7 +91,7 @@ function Banner({ message, noticeCode }) {
           .join('. ')}
         width={frame.fullWidth}
         height={height}
-        look={notice ? targetLooks.warning : targetLooks.accent}
+        variant={notice ? targetVariants.warning : targetVariants.accent}
         radius={radii.button}
         testID={getTestId(noticeCode)}
         onPress={captionStore.dismissBanner}
@@ -115,13 +115,13 @@ function Banner({ message, noticeCode }) {
 export function MessageBanner({ captionLayout }) {
   const { captionStore } = useServices();
   const caption = useCaption();
-  const { message, noticeCode, isBannerDismissed } = caption;
+  const { message, noticeCode, isTileTruncated, isBannerDismissed } = caption;
 
   const isVisible =
     message !== null &&
     !isBannerDismissed &&
     (noticeCode !== null ||
-      message.isTruncated ||
+      isTileTruncated ||
       isCaptionTruncated(message.text, captionLayout));
   const isTemporary =
     isVisible && (noticeCode === null || noticeCode === 'low_volume');

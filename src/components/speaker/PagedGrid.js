@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { getPageItems } from '../../domain/layout/gridLayout';
+import { clampPageIndex, getPageItems } from '../../domain/layout/gridLayout';
 import { GridRows } from './GridRows';
 import { Pager } from './Pager';
 
@@ -20,15 +20,13 @@ export function PagedGrid({
   formatPageLabel,
   renderItem,
 }) {
-  const visiblePageIndex = Math.min(pageIndex, grid.pageCount - 1);
-
   return (
     <Area
       $hasSidePager={grid.hasSidePager}
       style={{ width: grid.width, height: grid.height }}
     >
       <GridRows
-        items={getPageItems(items, grid, visiblePageIndex)}
+        items={getPageItems(items, grid, pageIndex)}
         columnCount={grid.columnCount}
         gap={grid.gap}
         renderItem={renderItem}
@@ -36,7 +34,7 @@ export function PagedGrid({
       {grid.pageCount > 1 && (
         <Pager
           grid={grid}
-          pageIndex={visiblePageIndex}
+          pageIndex={clampPageIndex(grid, pageIndex)}
           onPageChange={onPageChange}
           formatPageLabel={formatPageLabel}
         />

@@ -4,7 +4,7 @@ import { divideLength } from '../../domain/layout/gridLayout';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { strings } from '../../i18n/strings';
 import { AppText } from '../AppText';
-import { Column, Fill, Row } from '../Stack';
+import { Column, Fill, Row } from '../Flex';
 import { SpeakerButton } from './SpeakerButton';
 
 const POSITION_WIDTH = 96;
@@ -32,7 +32,7 @@ export function Pager({ grid, pageIndex, onPageChange, formatPageLabel }) {
           pageLabel ? `${paging[direction]}: ${pageLabel}` : paging[direction]
         }
         visibleLabel={pageLabel}
-        lookName="pager"
+        variantName="pager"
         disabled={!hasTarget}
         testID={`page-${direction}`}
         onPress={() => onPageChange(targetIndex)}

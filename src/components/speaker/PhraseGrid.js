@@ -4,10 +4,12 @@ import {
   computeTileGrid,
   fitShapeToLabels,
 } from '../../domain/layout/tileLayout';
+import { FONT_STEPS } from '../../domain/layout/sizes';
 import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { formatTileLabel } from '../../i18n/formatDigits';
 import { PagedGrid } from './PagedGrid';
-import { formatTileLabel, PhraseTile } from './PhraseTile';
+import { PhraseTile } from './PhraseTile';
 
 // Custom phrases may end in an ellipsis, so they never set the tile size.
 function listSizingLabels(phrases) {
@@ -26,7 +28,7 @@ export function PhraseGrid({ phrases }) {
         frame,
         labels: listSizingLabels(phrases),
         itemCount: phrases.length,
-        maxColumnCount: frame.fontStep === 5 ? 1 : 2,
+        maxColumnCount: frame.fontStep === FONT_STEPS.at(-1) ? 1 : 2,
       }),
     [frame, phrases],
   );

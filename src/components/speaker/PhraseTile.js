@@ -1,15 +1,8 @@
 import { memo } from 'react';
 import { computeTileFace } from '../../domain/layout/tileLayout';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
-import { formatArabicIndicDigits } from '../../i18n/formatCount';
+import { formatTileLabel } from '../../i18n/formatDigits';
 import { Tile } from './Tile';
-
-/** The pictogram of a number shows the digit 0-9, and its label adds the Arabic-Indic one. */
-export function formatTileLabel({ text, number }) {
-  return number === undefined
-    ? text
-    : `${text} ${formatArabicIndicDigits(String(number))}`;
-}
 
 export const PhraseTile = memo(function PhraseTileView({
   phrase,
@@ -29,7 +22,7 @@ export const PhraseTile = memo(function PhraseTileView({
       shape={shape}
       isAccented={isMostUsed}
       testID={`${isMostUsed ? 'most-used' : 'phrase'}-${phrase.phraseKey}`}
-      onPress={() => speakMessage({ ...phrase, isTruncated })}
+      onPress={() => speakMessage(phrase, { isTileTruncated: isTruncated })}
     />
   );
 });

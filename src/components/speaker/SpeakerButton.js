@@ -18,25 +18,25 @@ export function SpeakerButton({
   Icon,
   label,
   visibleLabel = label,
-  lookName = 'tile',
+  variantName = 'tile',
   width,
   height = BUTTON_SIZE,
   ...targetProps
 }) {
-  const { targetLooks, fontScale } = useTheme();
-  const look = targetLooks[lookName];
+  const { targetVariants, fontScale } = useTheme();
+  const variant = targetVariants[variantName];
   const maxFontSize = Math.min(BASE_FONT_SIZE * fontScale, MAX_FONT_SIZE);
 
   return (
     <TapTarget
       label={label}
-      look={look}
+      variant={variant}
       width={width}
       height={height}
       {...targetProps}
     >
       <Icon
-        color={look.content}
+        color={variant.content}
         size={visibleLabel ? 26 : 36}
         strokeWidth={2.5}
       />
@@ -44,7 +44,7 @@ export function SpeakerButton({
         <Label
           isBold
           align="center"
-          color={look.content}
+          color={variant.content}
           size={fitFontSizeToLine(
             visibleLabel,
             maxFontSize,

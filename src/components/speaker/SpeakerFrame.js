@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { computeCaptionLayout } from '../../domain/layout/captionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { Fill } from '../Stack';
+import { Fill } from '../Flex';
 import { MessageBanner } from './MessageBanner';
 import { ReadingArea } from './ReadingArea';
 import { SpeakerHeader } from './SpeakerHeader';

@@ -9,7 +9,7 @@ import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { PhrasePicture } from '../PhrasePicture';
-import { Fill, Row } from '../Stack';
+import { Fill, Row } from '../Flex';
 import { HeaderCaption } from './HeaderCaption';
 import { SettingsGear } from './SettingsGear';
 

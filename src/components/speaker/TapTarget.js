@@ -19,14 +19,14 @@ const styles = StyleSheet.create({
 });
 
 /**
- * The base of every speaker control. `look` comes from theme.targetLooks.
+ * The base of every speaker control. `variant` comes from theme.targetVariants.
  * Set `changesLayout` if a tap puts another control under the finger.
  */
 export function TapTarget({
   label,
   width,
   height,
-  look,
+  variant,
   radius = radii.button,
   disabled = false,
   isSelected,
@@ -54,9 +54,9 @@ export function TapTarget({
     width,
     height,
     borderRadius: radius,
-    borderColor: look.border,
-    backgroundColor: isHighlighted ? look.highlightFill : look.fill,
-    boxShadow: look.shadow,
+    borderColor: variant.border,
+    backgroundColor: isHighlighted ? variant.highlightFill : variant.fill,
+    boxShadow: variant.shadow,
   };
 
   return (
@@ -79,7 +79,7 @@ export function TapTarget({
           <View
             style={[
               styles.ring,
-              { borderRadius: radius, borderColor: look.ring },
+              { borderRadius: radius, borderColor: variant.ring },
             ]}
             testID="tap-highlight"
           />

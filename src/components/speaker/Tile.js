@@ -12,13 +12,13 @@ export function Tile({
   isAccented = false,
   ...targetProps
 }) {
-  const { targetLooks } = useTheme();
+  const { targetVariants } = useTheme();
   return (
     <TapTarget
       label={label}
       width={shape.width}
       height={shape.height}
-      look={isAccented ? targetLooks.accent : targetLooks.tile}
+      variant={isAccented ? targetVariants.accent : targetVariants.tile}
       radius={radii.card}
       {...targetProps}
     >

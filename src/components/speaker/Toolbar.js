@@ -48,7 +48,7 @@ const MessageButton = memo(function MessageButtonView({
     <SpeakerButton
       Icon={Icon}
       label={message.text}
-      lookName={name}
+      variantName={name}
       width={width}
       testID={`toolbar-${name}`}
       onPress={handlePress}
@@ -66,7 +66,7 @@ export function Toolbar({ isHome, onBack, onHelp }) {
       key="back"
       Icon={isHome ? House : ArrowRight}
       label={isHome ? strings.speaker.home : strings.common.back}
-      lookName={isHome ? 'accent' : 'neutral'}
+      variantName={isHome ? 'accent' : 'neutral'}
       width={width}
       testID="toolbar-back"
       onPress={onBack}

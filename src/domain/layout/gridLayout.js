@@ -61,7 +61,13 @@ export function preferSinglePage(grids) {
   return grids.find(grid => grid.pageCount === 1) ?? grids.at(-1);
 }
 
+/** A change of settings or phrases can remove the page that was showing. */
+export function clampPageIndex(grid, pageIndex) {
+  return Math.min(pageIndex, grid.pageCount - 1);
+}
+
 export function getPageItems(items, grid, pageIndex) {
   const pageSize = grid.columnCount * grid.rowsPerPage;
-  return items.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize);
+  const startIndex = clampPageIndex(grid, pageIndex) * pageSize;
+  return items.slice(startIndex, startIndex + pageSize);
 }

@@ -4,6 +4,7 @@ export const BUTTON_SIZE = 64;
 export const GAP = 8;
 export const NARROW_GAP = 4;
 
+export const FONT_STEPS = [1, 2, 3, 4, 5];
 const FONT_SCALES = [1, 1.2, 1.4, 1.7, 2];
 
 export function getFontStepSizes(fontStep) {

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { Tag } from './Tag';
 
 const Container = styled.View`

@@ -4,7 +4,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import styled, { useTheme } from 'styled-components/native';
 
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 import { radii, textVariants } from '../../theme/theme';
 

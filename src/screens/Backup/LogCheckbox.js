@@ -3,7 +3,7 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import styled, { useTheme } from 'styled-components/native';
 
 import { AppText } from '../../components/AppText';
-import { Fill } from '../../components/Stack';
+import { Fill } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { useAppState } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';

@@ -1,7 +1,7 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Column, Fill, Row } from '../../components/Stack';
+import { Column, Fill, Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 
 // These stages wait for a system sheet, which has its own cancel button.

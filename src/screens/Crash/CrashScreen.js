@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { AnswerTiles } from '../../components/speaker/AnswerTiles';
 import { SpeakerButton } from '../../components/speaker/SpeakerButton';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useKeepAwake } from '../../hooks/useKeepAwake';

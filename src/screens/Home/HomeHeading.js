@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { HOME_HEADING_HEIGHT } from '../../domain/layout/homeLayout';
 import { strings } from '../../i18n/strings';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { formatTileLabel } from '../../components/speaker/PhraseTile';
 import { MENU_SECTIONS } from '../../components/speaker/sections';
 import { computeSinglePageHomeLayout } from '../../domain/layout/homeLayout';
 import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { formatTileLabel } from '../../i18n/formatDigits';
 import { PagedHome } from './PagedHome';
 import { SinglePageHome } from './SinglePageHome';
 import { useMostUsedPhrases } from './useMostUsedPhrases';

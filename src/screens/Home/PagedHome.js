@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
-import {
-  formatTileLabel,
-  PhraseTile,
-} from '../../components/speaker/PhraseTile';
+import { PhraseTile } from '../../components/speaker/PhraseTile';
 import { findSection, MENU_SECTIONS } from '../../components/speaker/sections';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import {
@@ -13,6 +10,7 @@ import {
 } from '../../domain/layout/homeLayout';
 import { computeTileGrid } from '../../domain/layout/tileLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { formatTileLabel } from '../../i18n/formatDigits';
 import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
 
@@ -47,6 +45,7 @@ export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
     [frame, mostUsedPhrases],
   );
   const items = [...mostUsedPhrases, ...SECTIONS];
+  const shape = { ...grid.shape, lineCount: 1 };
   const isPhrase = item => mostUsedPhrases.includes(item);
 
   return (
@@ -65,10 +64,10 @@ export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
               key={item.phraseKey}
               isMostUsed
               phrase={item}
-              shape={grid.shape}
+              shape={shape}
             />
           ) : (
-            <MenuTile key={item.id} section={item} shape={grid.shape} />
+            <MenuTile key={item.id} section={item} shape={shape} />
           )
         }
       />

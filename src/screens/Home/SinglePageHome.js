@@ -1,12 +1,15 @@
+import { Greeting } from '../../components/speaker/Greeting';
 import { GridRows } from '../../components/speaker/GridRows';
 import { PhraseTile } from '../../components/speaker/PhraseTile';
-import { MENU_SECTIONS } from '../../components/speaker/sections';
-import { Column, Fill } from '../../components/Stack';
+import { findSection, MENU_SECTIONS } from '../../components/speaker/sections';
+import { Column, Fill } from '../../components/Flex';
 import { HOME_COLUMN_COUNT } from '../../domain/layout/homeLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
-import { Greeting } from './Greeting';
 import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
+
+const WIDE_SECTION = findSection('conversation');
+const GRID_SECTIONS = MENU_SECTIONS.filter(section => section !== WIDE_SECTION);
 
 export function SinglePageHome({ layout, mostUsedPhrases }) {
   const { content } = useFrameLayout();
@@ -35,14 +38,14 @@ export function SinglePageHome({ layout, mostUsedPhrases }) {
         )}
       </Fill>
       <GridRows
-        items={MENU_SECTIONS.slice(0, -1)}
+        items={GRID_SECTIONS}
         columnCount={HOME_COLUMN_COUNT}
         gap={gap}
         renderItem={section => (
           <MenuTile key={section.id} section={section} shape={menuShape} />
         )}
       />
-      <MenuTile section={MENU_SECTIONS.at(-1)} shape={wideShape} />
+      <MenuTile section={WIDE_SECTION} shape={wideShape} />
     </Column>
   );
 }

@@ -4,12 +4,12 @@ import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { PainFace } from '../../components/PainFace';
 import { TapTarget } from '../../components/speaker/TapTarget';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
 import { strings } from '../../i18n/strings';
 import { getPainColors } from '../../theme/palettes';
-import { createSolidLook } from '../../theme/targetLooks';
+import { createSolidVariant } from '../../theme/targetVariants';
 import { radii } from '../../theme/theme';
 
 const GRADIENT_START = { x: 1, y: 0 };
@@ -46,7 +46,7 @@ export const PainBar = memo(function PainBarView({
       label={message.text}
       width={width}
       height={height}
-      look={createSolidLook(fill, text, colors.onSurface)}
+      variant={createSolidVariant(fill, text, colors.onSurface)}
       isSelected={isSelected}
       testID={`pain-${level}`}
       onPress={() => onSelect(message)}

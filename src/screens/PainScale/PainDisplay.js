@@ -9,7 +9,7 @@ import {
 import { useElapsedFraction } from '../../hooks/useElapsedFraction';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useTimeout } from '../../hooks/useTimeout';
-import { formatArabicIndicDigits } from '../../i18n/formatCount';
+import { formatArabicIndicDigits } from '../../i18n/formatDigits';
 import { getPainColors } from '../../theme/palettes';
 
 const DISPLAY_DURATION_MS = 5000;

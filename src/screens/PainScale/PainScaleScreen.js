@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import { computePainGrid } from '../../domain/layout/keyLayout';
@@ -9,12 +9,17 @@ import { strings } from '../../i18n/strings';
 import { PainBar } from './PainBar';
 import { PainDisplay } from './PainDisplay';
 
-export function PainScaleScreen() {
+export function PainScaleScreen({ navigation }) {
   const grid = computePainGrid(useFrameLayout());
   const speakMessage = useSpeakMessage();
   const [pageIndex, setPageIndex] = useState(0);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
+
+  useEffect(
+    () => navigation.addListener('blur', () => setSelectedMessage(null)),
+    [navigation],
+  );
 
   const reportPain = useCallback(
     message => {
@@ -52,7 +57,7 @@ export function PainScaleScreen() {
           />
         )}
       />
-      {isDisplayOpen && (
+      {isDisplayOpen && selectedMessage && (
         <PainDisplay
           key={selectedMessage.painLevel}
           message={selectedMessage}

@@ -1,5 +1,5 @@
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 import { CarerActions } from './CarerActions';
 import { SpeakerActions } from './SpeakerActions';

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { Column, Fill, Row } from '../../components/Stack';
+import { Column, Fill, Row } from '../../components/Flex';
 
 /** Shows a draft's picture or voice, with the controls that change it below. */
 export function MediaCard({

@@ -2,7 +2,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import { Fill } from '../../components/Stack';
+import { Fill } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 import { SpeakerButton } from '../../components/speaker/SpeakerButton';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { divideLength } from '../../domain/layout/gridLayout';
 import { GAP } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
@@ -36,7 +36,7 @@ export function SpeakerActions({ isSaving, onSave, onCancel }) {
         testID="editor-cancel"
         Icon={X}
         label={strings.common.cancel}
-        lookName="neutral"
+        variantName="neutral"
         onPress={onCancel}
         {...buttonProps}
       />
@@ -44,7 +44,7 @@ export function SpeakerActions({ isSaving, onSave, onCancel }) {
         testID="editor-save"
         Icon={Check}
         label={strings.phraseEditor.save}
-        lookName="primary"
+        variantName="primary"
         onPress={onSave}
         {...buttonProps}
       />

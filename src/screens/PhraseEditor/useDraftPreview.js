@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { countCharacters, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { normalizePhraseText } from '../../domain/phraseText';
-import { usePreviewMessage } from '../../hooks/usePreviewMessage';
+import { usePlayMessage } from '../../hooks/usePlayMessage';
 import { strings } from '../../i18n/strings';
 
 const { speechNotices } = strings.speaker;
@@ -11,7 +11,7 @@ const { speechNotices } = strings.speaker;
 export function useDraftPreview({ textAr, recording }) {
   const text = normalizePhraseText(textAr);
   const { speaker } = useServices();
-  const previewMessage = usePreviewMessage();
+  const playMessage = usePlayMessage();
   const [isPlaying, setIsPlaying] = useState(false);
   const [notice, setNotice] = useState(null);
 
@@ -27,7 +27,7 @@ export function useDraftPreview({ textAr, recording }) {
   async function startPreview() {
     setNotice(null);
     setIsPlaying(true);
-    const { status, errorCode, engine } = await previewMessage({
+    const { status, errorCode, engine } = await playMessage({
       text,
       recording,
     });

@@ -8,7 +8,7 @@ import { CarerFrame, useCarerContentStyle } from '../../components/CarerFrame';
 import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { isPhraseLimitReached } from '../../domain/customPhrases';

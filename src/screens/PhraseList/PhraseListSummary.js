@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { countMediaBytes } from '../../domain/phraseMedia';
 import { strings } from '../../i18n/strings';
 

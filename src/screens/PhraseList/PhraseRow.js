@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { PhrasePicture } from '../../components/PhrasePicture';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';

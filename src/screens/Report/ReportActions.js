@@ -4,7 +4,7 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { strings } from '../../i18n/strings';

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { EnglishLine } from '../../components/EnglishLine';
 import { ListRow } from '../../components/ListRow';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 import { PageThumbnail } from './PageThumbnail';
 

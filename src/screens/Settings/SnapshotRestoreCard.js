@@ -6,7 +6,7 @@ import { ActionCard } from '../../components/ActionCard';
 import { BackupResultNotice } from '../../components/BackupResultNotice';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';

@@ -8,7 +8,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
 import { VOICE_SAMPLE } from '../../domain/samplePhrases';
-import { usePreviewMessage } from '../../hooks/usePreviewMessage';
+import { usePlayMessage } from '../../hooks/usePlayMessage';
 import { strings } from '../../i18n/strings';
 import { SettingSegments } from './SettingSegments';
 
@@ -18,13 +18,13 @@ const NoticeArea = styled.View`
 
 export function SoundCard({ onOpenSoundCheck }) {
   const { speaker } = useServices();
-  const previewMessage = usePreviewMessage();
+  const playMessage = usePlayMessage();
   const [noticeCode, setNoticeCode] = useState(null);
   const { speechRate, voice, soundCheckSubtitle } = strings.settings;
 
   async function playSample() {
     const [{ errorCode }, isVolumeLow] = await Promise.all([
-      previewMessage(VOICE_SAMPLE),
+      playMessage(VOICE_SAMPLE),
       speaker.isVolumeLow(),
     ]);
     setNoticeCode(errorCode ?? (isVolumeLow ? 'low_volume' : null));

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { ActionCard } from '../../components/ActionCard';
 import { AppText } from '../../components/AppText';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 
 const StepNumber = styled.View`

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { usePreviewMessage } from '../../hooks/usePreviewMessage';
+import { usePlayMessage } from '../../hooks/usePlayMessage';
 
 /**
  * Plays `message` and passes only if `engine` sounded it, so the fallback to
  * the device voice cannot hide a broken clip.
  */
 export function usePlaybackCheck(message, engine) {
-  const previewMessage = usePreviewMessage();
+  const playMessage = usePlayMessage();
   const [state, setState] = useState({ status: 'idle' });
 
   async function runCheck() {
     setState({ status: 'busy' });
-    const result = await previewMessage(message);
+    const result = await playMessage(message);
     if (result.status === 'cancelled') {
       setState({ status: 'idle' });
     } else if (result.engine === engine) {

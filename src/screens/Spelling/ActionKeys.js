@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import styled from 'styled-components/native';
 import { SpeakerButton } from '../../components/speaker/SpeakerButton';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { divideLength } from '../../domain/layout/gridLayout';
 import { NARROW_GAP } from '../../domain/layout/sizes';
@@ -13,7 +13,10 @@ import { createSpelledMessage } from '../../domain/phraseCatalog';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
 import { strings } from '../../i18n/strings';
 import { SaveKey } from './SaveKey';
-import { useIsStripEmpty, useSpellingState } from './useSpellingState';
+import {
+  useIsStripEmpty,
+  useSpellingState,
+} from '../../context/useSpellingState';
 
 const Mirrored = styled.View`
   transform: scaleX(-1);
@@ -46,7 +49,7 @@ export function ActionKeys({ width, hasSaveKey }) {
       <SpeakerButton
         Icon={Volume2}
         label={labels.speak}
-        lookName="primary"
+        variantName="primary"
         width={keyWidth}
         disabled={isEmpty}
         testID="spell-speak"
@@ -69,7 +72,7 @@ export function ActionKeys({ width, hasSaveKey }) {
       <SpeakerButton
         Icon={canUndo ? Undo2 : Eraser}
         label={canUndo ? labels.undo : labels.clear}
-        lookName={canUndo ? 'accent' : 'tile'}
+        variantName={canUndo ? 'accent' : 'tile'}
         width={keyWidth}
         testID="spell-clear"
         onPress={canUndo ? spellingStore.undoClear : spellingStore.clearText}

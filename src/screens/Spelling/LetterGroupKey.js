@@ -22,7 +22,7 @@ function arrangeLetters(letterCount, rowCount, grid, maxFontSize) {
 
 /** Shows its letters in one row or two, whichever makes them larger. */
 export function LetterGroupKey({ letters, grid, onSelect }) {
-  const { targetLooks, fontScale } = useTheme();
+  const { targetVariants, fontScale } = useTheme();
   const [oneRow, twoRows] = [1, 2].map(rowCount =>
     arrangeLetters(
       letters.length,
@@ -40,7 +40,7 @@ export function LetterGroupKey({ letters, grid, onSelect }) {
       label={letters.join(' ')}
       width={grid.itemWidth}
       height={grid.itemHeight}
-      look={targetLooks.tile}
+      variant={targetVariants.tile}
       testID={`group-${letters[0]}`}
       onPress={() => onSelect(letters)}
     >

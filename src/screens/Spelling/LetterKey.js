@@ -11,13 +11,13 @@ export function getLetterFontSize({ itemWidth, itemHeight }, fontScale) {
 }
 
 export function LetterKey({ letter, grid, changesLayout, onSelect }) {
-  const { targetLooks, fontScale } = useTheme();
+  const { targetVariants, fontScale } = useTheme();
   return (
     <TapTarget
       label={letter}
       width={grid.itemWidth}
       height={grid.itemHeight}
-      look={targetLooks.tile}
+      variant={targetVariants.tile}
       changesLayout={changesLayout}
       testID={`letter-${letter}`}
       onPress={() => onSelect(letter)}

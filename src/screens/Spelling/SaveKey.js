@@ -3,7 +3,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { SpeakerButton } from '../../components/speaker/SpeakerButton';
 import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n/strings';
-import { useIsStripEmpty } from './useSpellingState';
+import { useIsStripEmpty } from '../../context/useSpellingState';
 
 export function SaveKey({ width, height }) {
   const navigation = useNavigation();

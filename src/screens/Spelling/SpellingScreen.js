@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { Column, Fill, Row } from '../../components/Stack';
+import { Column, Fill, Row } from '../../components/Flex';
 import { GridRows } from '../../components/speaker/GridRows';
+import { SpellingStrip } from '../../components/speaker/SpellingStrip';
 import { useServices } from '../../context/ServicesContext';
 import { LETTERS } from '../../domain/alphabet';
 import { computeSpellingLayout } from '../../domain/layout/keyLayout';
@@ -10,7 +11,6 @@ import { ActionKeys } from './ActionKeys';
 import { GroupedLetters } from './GroupedLetters';
 import { LetterKey } from './LetterKey';
 import { SaveKey } from './SaveKey';
-import { SpellingStrip } from './SpellingStrip';
 import { Suggestions } from './Suggestions';
 
 export function SpellingScreen() {

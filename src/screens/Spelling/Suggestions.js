@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
+import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { TapTarget } from '../../components/speaker/TapTarget';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { divideLength } from '../../domain/layout/gridLayout';
@@ -10,30 +11,29 @@ import { BUTTON_SIZE, NARROW_GAP } from '../../domain/layout/sizes';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
 import { createWordPredictor } from '../../domain/wordPrediction/wordPredictor';
 import { strings } from '../../i18n/strings';
-import { useSpellingState } from './useSpellingState';
+import { useSpellingState } from '../../context/useSpellingState';
 
 const SLOT_INDEXES = [0, 1, 2];
 // Bundled messages have their own tiles, and their words would crowd out the speaker's.
 const OWN_SOURCES = ['spell', 'custom'];
 
+function selectOwnTexts({ document: { customPhrases, log } }) {
+  return [
+    ...customPhrases.map(phrase => phrase.textAr),
+    ...log
+      .filter(entry => OWN_SOURCES.includes(entry.source))
+      .map(entry => entry.text),
+  ];
+}
+
 function useWordPredictor() {
-  const customPhrases = useAppState(state => state.document.customPhrases);
-  const log = useAppState(state => state.document.log);
-  return useMemo(
-    () =>
-      createWordPredictor([
-        ...customPhrases.map(phrase => phrase.textAr),
-        ...log
-          .filter(entry => OWN_SOURCES.includes(entry.source))
-          .map(entry => entry.text),
-      ]),
-    [customPhrases, log],
-  );
+  const ownTexts = useAppState(useShallow(selectOwnTexts));
+  return useMemo(() => createWordPredictor(ownTexts), [ownTexts]);
 }
 
 export function Suggestions({ width }) {
   const { spellingStore } = useServices();
-  const { targetLooks, fontScale } = useTheme();
+  const { targetVariants, fontScale } = useTheme();
   const text = useSpellingState(state => state.text);
   const words = useWordPredictor().suggestWords(text);
   const slotWidth = divideLength(width, SLOT_INDEXES.length, NARROW_GAP);
@@ -51,7 +51,7 @@ export function Suggestions({ width }) {
             }
             width={slotWidth}
             height={BUTTON_SIZE}
-            look={targetLooks.accent}
+            variant={targetVariants.accent}
             disabled={!word}
             testID={`suggestion-${slotIndex}`}
             onPress={() => spellingStore.acceptSuggestion(word)}

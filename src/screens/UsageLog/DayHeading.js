@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
-import { Row } from '../../components/Stack';
+import { Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
 
 const { formatDayHeading } = strings.usageLog;

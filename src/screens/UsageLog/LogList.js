@@ -4,7 +4,7 @@ import { SectionList } from 'react-native';
 import { Button } from '../../components/Button';
 import { useCarerContentStyle } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { filterLog, groupLogByDay } from '../../domain/logSections';
 import { selectPainReadings } from '../../domain/painReadings';
 import { strings } from '../../i18n/strings';
@@ -13,7 +13,7 @@ import { FilterChips } from './FilterChips';
 import { LogRow } from './LogRow';
 import { PainChartCard } from './PainChartCard';
 import { RecordingOffNotice } from './RecordingOffNotice';
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 
 const { ar, en } = strings.usageLog;
 

@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppActions } from '../../context/useAppActions';
 import { getEntryType } from '../../domain/logSections';

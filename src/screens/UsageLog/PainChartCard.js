@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EnglishLine } from '../../components/EnglishLine';
-import { Fill, Row } from '../../components/Stack';
+import { Fill, Row } from '../../components/Flex';
 import { PAIN_RANGES } from '../../domain/painReadings';
 import { strings } from '../../i18n/strings';
 import { PainChart, PLOT_HEIGHT } from './PainChart';

@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { Button } from '../../components/Button';
 import { InlineNotice } from '../../components/InlineNotice';
-import { Column } from '../../components/Stack';
+import { Column } from '../../components/Flex';
 import { useAppActions } from '../../context/useAppActions';
 import { useSetting } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';

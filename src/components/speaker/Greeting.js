@@ -1,12 +1,10 @@
-import { useEffect, useState } from 'react';
 import styled from 'styled-components/native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../AppText';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { formatDay } from '../../i18n/formatDate';
 import { strings } from '../../i18n/strings';
-
-const CLOCK_INTERVAL_MS = 60000;
 
 const Container = styled.View`
   flex: 1;
@@ -14,20 +12,10 @@ const Container = styled.View`
   padding: 0 8px;
 `;
 
-// Home stays open for hours, and the date helps a disoriented patient.
-function useCurrentDate() {
-  const [date, setDate] = useState(() => new Date());
-  useEffect(() => {
-    const timer = setInterval(() => setDate(new Date()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return date;
-}
-
 /** Fills its parent, with text sized for `height`. */
 export function Greeting({ height }) {
   const { fullWidth } = useFrameLayout();
-  const date = useCurrentDate();
+  const date = new Date(useCurrentTime());
   const { morningGreeting, eveningGreeting, tagline } = strings.speaker;
   const fontSize = fitFontSizeToLine(
     tagline,

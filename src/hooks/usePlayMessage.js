@@ -7,7 +7,7 @@ import { useServices } from '../context/ServicesContext';
  * current voice and rate: no caption, log entry or usage count. It resolves to
  * the result of speaker.speak.
  */
-export function usePreviewMessage() {
+export function usePlayMessage() {
   const { speaker, documentStore, phraseLibrary } = useServices();
 
   return useCallback(

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useServices } from '../../context/ServicesContext';
+import { useServices } from './ServicesContext';
 
 export function useSpellingState(selector) {
   return useStore(useServices().spellingStore, selector);

@@ -1,6 +1,6 @@
 import styled, { useTheme } from 'styled-components/native';
-import { AppText } from '../../components/AppText';
-import { Row } from '../../components/Stack';
+import { AppText } from '../AppText';
+import { Row } from '../Flex';
 import {
   getLineHeight,
   truncateStart,
@@ -8,7 +8,7 @@ import {
 } from '../../domain/textMetrics';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';
-import { useSpellingState } from './useSpellingState';
+import { useSpellingState } from '../../context/useSpellingState';
 
 const PADDING = 12;
 // The caret, with the margin that it takes after a space.

@@ -1,10 +1,10 @@
-/** The look of a speaker control that is filled with one colour. */
-export function createSolidLook(fill, content, ring = content) {
+/** A speaker control that is filled with one colour. */
+export function createSolidVariant(fill, content, ring = content) {
   return { fill, highlightFill: fill, border: fill, content, ring };
 }
 
 /** The colours of each kind of speaker control, at rest and while it flashes. */
-export function createTargetLooks(colors) {
+export function createTargetVariants(colors) {
   const tile = {
     fill: colors.surface,
     highlightFill: colors.primaryContainer,
@@ -31,13 +31,13 @@ export function createTargetLooks(colors) {
     warning: { ...tile, fill: colors.warningContainer, border: colors.warning },
     pager: { ...tile, content: colors.primary },
     neutral: { ...tile, fill: colors.surfaceVariant },
-    primary: createSolidLook(
+    primary: createSolidVariant(
       colors.primary,
       colors.onPrimary,
       colors.onSurface,
     ),
-    yes: createSolidLook(colors.yes, colors.onAnswer, colors.help),
-    no: createSolidLook(colors.no, colors.onAnswer, colors.help),
-    help: createSolidLook(colors.help, colors.onHelp, colors.onSurface),
+    yes: createSolidVariant(colors.yes, colors.onAnswer, colors.help),
+    no: createSolidVariant(colors.no, colors.onAnswer, colors.help),
+    help: createSolidVariant(colors.help, colors.onHelp, colors.onSurface),
   };
 }
