@@ -43,9 +43,11 @@ export async function pressElement(element, position) {
 
 // getByRole's name option also matches inner text, so a tile and its caption would both match.
 export function getButton(name) {
-  const button = screen.getByLabelText(name);
-  expect(button).toHaveProp('accessibilityRole', 'button');
-  return button;
+  const buttons = screen
+    .getAllByLabelText(name)
+    .filter(element => element.props.accessibilityRole === 'button');
+  expect(buttons).toHaveLength(1);
+  return buttons[0];
 }
 
 export function pressButton(name) {
