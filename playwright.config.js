@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test');
-const { findChromium } = require('./test/browser/support/chromium');
+const { findChromium } = require('./scripts/browser/findChromium');
 
 const PORT = 8079;
 // Set PREVIEW_URL to test a running `npm run dev` instead of a production build.

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { readFile } from 'fs/promises';
 
 import { strings } from '../../src/i18n/strings';
 import { openApp, openSettings, readStoredDocument } from './support/app';
+import { test } from './support/test';
 
 const BACKUP_PATH = 'test/fixtures/backupV1.nabra';
 const { results } = strings.backup;

@@ -1,15 +1,16 @@
-import { expect, test } from '@playwright/test';
-import { openApp, readStoredDocument, tapControls } from './support/app';
+import { expect } from '@playwright/test';
+import {
+  findCenter,
+  openApp,
+  readStoredDocument,
+  tapControls,
+} from './support/app';
+import { test } from './support/test';
 
 async function createTouchDispatcher(page) {
   const session = await page.context().newCDPSession(page);
   return (type, ...touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-}
-
-async function findCenter(page, testId, touchId = 0) {
-  const { x, y, width, height } = await page.getByTestId(testId).boundingBox();
-  return { id: touchId, x: x + width / 2, y: y + height / 2 };
 }
 
 async function readLoggedTexts(page) {
@@ -49,6 +50,11 @@ test('a double tap on a category opens it and speaks nothing', async ({
   page,
 }) => {
   const { x, y } = await findCenter(page, 'home-basic_needs');
+  // A busy machine must not stretch the double tap past the debounce interval.
+  await page.evaluate(() => {
+    const tapTime = performance.now();
+    performance.now = () => tapTime;
+  });
 
   await page.mouse.dblclick(x, y);
 
@@ -61,8 +67,8 @@ test('with a palm resting on No, only the tapped tile speaks', async ({
 }) => {
   await tapControls(page, 'home-basic_needs');
   const dispatchTouch = await createTouchDispatcher(page);
-  const palm = await findCenter(page, 'toolbar-no', 0);
-  const finger = await findCenter(page, 'phrase-bn_water', 1);
+  const palm = { id: 0, ...(await findCenter(page, 'toolbar-no')) };
+  const finger = { id: 1, ...(await findCenter(page, 'phrase-bn_water')) };
 
   await dispatchTouch('touchStart', palm);
   await dispatchTouch('touchStart', palm, finger);

@@ -1,5 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { LETTER_GROUPS, LETTERS } from '../../src/domain/alphabet';
+import { computeFrameLayout } from '../../src/domain/layout/frameLayout';
+import { computeSpellingLayout } from '../../src/domain/layout/keyLayout';
 import {
   BUNDLED_PHRASES,
   PAIN_MESSAGES,
@@ -7,7 +9,8 @@ import {
 } from '../../src/domain/phraseCatalog';
 import { createCustomPhrase } from '../fixtures/documents';
 import { openApp } from './support/app';
-import { createLayoutAuditor } from './support/layoutAuditor';
+import { auditSteps, REMAINING_PAGES } from './support/layoutAuditor';
+import { test } from './support/test';
 
 const DEVICES = [
   { width: 320, height: 640, insets: { top: 24, bottom: 48 } },
@@ -53,58 +56,35 @@ const EXPECTED_TEST_IDS = [
   ...['phrase-c:long', 'answer-yes', 'answer-no', 'spell-speak', 'spell-save'],
 ];
 
-async function visitSpellingBoard({
-  hasControl,
-  tapControl,
-  visitRemainingPages,
-}) {
-  await tapControl('home-spell');
-  for (let wordCount = 0; wordCount < 5; wordCount += 1) {
-    await tapControl('suggestion-0');
-  }
-  if (hasControl('group-ا')) {
-    for (const letters of LETTER_GROUPS) {
-      await tapControl(`group-${letters[0]}`);
-      await tapControl(`letter-${letters.at(-1)}`);
-    }
-  }
-  await visitRemainingPages();
-  await tapControl('toolbar-back');
+function listSpellingSteps(viewport, insets, settings) {
+  const frame = computeFrameLayout({
+    windowSize: viewport,
+    insets: { ...insets, left: 0, right: 0 },
+    hasToolbar: true,
+    ...settings,
+  });
+  const isGrouped = computeSpellingLayout(frame).alphabetGrid === null;
+  const groupSteps = LETTER_GROUPS.flatMap(letters => [
+    `group-${letters[0]}`,
+    `letter-${letters.at(-1)}`,
+  ]);
+  return [...Array(5).fill('suggestion-0'), ...(isGrouped ? groupSteps : [])];
 }
 
-async function visitSpeakerScreens(page, auditor) {
-  const { auditScreen, tapControl, visitRemainingPages } = auditor;
-
-  // On Home, the first toolbar button returns to the first page.
-  async function returnToFirstPage() {
-    await tapControl('toolbar-back');
-    await tapControl('toolbar-back');
-  }
-
-  await auditScreen();
-  for (const sectionId of [...PHRASE_CATEGORIES, 'yesno', 'conversation']) {
-    await tapControl(`home-${sectionId}`);
-    await visitRemainingPages();
-    await tapControl('toolbar-back');
-  }
-
-  await tapControl('toolbar-help');
-  await tapControl('phrase-ur_weakness');
-  await visitRemainingPages();
-  await returnToFirstPage();
-
-  await tapControl('home-pain');
-  await tapControl('pain-10');
-  await tapControl('display-close');
-  await returnToFirstPage();
-
-  await visitSpellingBoard(auditor);
-  await tapControl('toolbar-back');
-
-  await tapControl('home-mine');
-  await tapControl('phrase-c:long');
-  await page.getByTestId(/-banner$/).waitFor();
-  await auditScreen();
+function listSteps(spellingSteps) {
+  // On Home, this button returns to the first page.
+  const back = 'toolbar-back';
+  return [
+    [...PHRASE_CATEGORIES, 'yesno', 'conversation'].flatMap(id => [
+      `home-${id}`,
+      REMAINING_PAGES,
+      back,
+    ]),
+    ['toolbar-help', 'phrase-ur_weakness', REMAINING_PAGES, back, back],
+    ['home-pain', 'pain-10', 'display-close', back, back],
+    ['home-spell', ...spellingSteps, REMAINING_PAGES, back, back],
+    ['home-mine', 'phrase-c:long'],
+  ].flat();
 }
 
 for (const { insets, ...viewport } of DEVICES) {
@@ -116,21 +96,38 @@ for (const { insets, ...viewport } of DEVICES) {
         const settings = { fontStep, ...handSettings };
         await page.setViewportSize(viewport);
         await openApp(page, { document, settings, insets });
-        const auditor = createLayoutAuditor(page, {
-          insets,
-          settings,
-          truncatableText: TEXT_OF_80_CHARACTERS,
-        });
 
-        await visitSpeakerScreens(page, auditor);
+        const { faults, reachedTestIds } = await auditSteps(
+          page,
+          listSteps(listSpellingSteps(viewport, insets, settings)),
+          { insets, settings, truncatableText: TEXT_OF_80_CHARACTERS },
+        );
 
-        expect([...auditor.faults]).toEqual([]);
-        expect(
-          EXPECTED_TEST_IDS.filter(
-            testId => !auditor.reachedTestIds.has(testId),
-          ),
-        ).toEqual([]);
+        expect(faults).toEqual([]);
+        expect(reachedTestIds).toEqual(
+          expect.arrayContaining(EXPECTED_TEST_IDS),
+        );
       });
     }
   }
+}
+
+for (const [expectedFault, css] of [
+  ['is clipped', '[dir=auto] { padding-top: 60px !important }'],
+  ['is broken across lines', '[dir=auto] { width: 20px }'],
+  ['overlaps', 'button { margin: -12px !important }'],
+  ['is only', 'button { height: 40px !important }'],
+  ['is outside the safe area', '#root { translate: 0 20px }'],
+]) {
+  test(`the audit reports "${expectedFault}" on a damaged layout`, async ({
+    page,
+  }) => {
+    const options = { insets: DEVICES[2].insets, settings: { fontStep: 3 } };
+    await openApp(page, options);
+    await page.addStyleTag({ content: css });
+
+    const { faults } = await auditSteps(page, [], options);
+
+    expect(faults).toContainEqual(expect.stringContaining(expectedFault));
+  });
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import {
   openApp,
@@ -7,6 +7,7 @@ import {
   readStoredDocument,
   tapControls,
 } from './support/app';
+import { test } from './support/test';
 
 const EXIF_ROTATE_90 = 6;
 

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { createLogEntry, createRows } from '../fixtures/documents';
 import { openApp, openSettings, tapControls } from './support/app';
+import { test } from './support/test';
 
 const MARKUP_TEXT = '<img src="picture.png"><b>& نعم';
 

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { openApp, openSettings, tapControls } from './support/app';
+import { test } from './support/test';
 
 const MOVE_COUNT = 20;
 

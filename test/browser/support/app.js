@@ -1,4 +1,12 @@
 import { expect } from '@playwright/test';
+import {
+  findCenter,
+  findVisible,
+  openSettings,
+} from '../../../scripts/browser/previewControls';
+import { createDocument } from '../../fixtures/documents';
+
+export { findCenter, findVisible, openSettings };
 
 const DOCUMENT_KEY = 'nabra.data';
 const DEBOUNCE_WAIT_MS = 450;
@@ -18,14 +26,10 @@ export async function openApp(
   { document, settings, insets = { top: 47, bottom: 34 } } = {},
 ) {
   if (document || settings) {
-    const storedDocument = {
-      version: 1,
-      customPhrases: [],
-      usageCounts: [],
-      log: [],
+    const storedDocument = createDocument({
       ...document,
       settings: { ...document?.settings, ...settings },
-    };
+    });
     await page.addInitScript(storeDocumentOnce, [
       DOCUMENT_KEY,
       JSON.stringify(storedDocument),
@@ -33,11 +37,6 @@ export async function openApp(
   }
   await page.goto(`/?${new URLSearchParams(insets)}`);
   await expect(page.getByTestId('settings-button')).toBeVisible();
-}
-
-/** Screens lower in the stack stay in the page, hidden, with their test IDs. */
-export function findVisible(page, testId) {
-  return page.getByTestId(testId).filter({ visible: true });
 }
 
 /** Taps each control in turn, and waits out the debounce interval after each. */
@@ -52,13 +51,6 @@ export async function holdControl(page, testId, durationMs) {
   await findVisible(page, testId).hover();
   await page.mouse.down();
   await page.waitForTimeout(durationMs);
-  await page.mouse.up();
-}
-
-export async function openSettings(page) {
-  await page.getByTestId('settings-button').hover();
-  await page.mouse.down();
-  await expect(page.getByTestId('settings-screen')).toBeVisible();
   await page.mouse.up();
 }
 

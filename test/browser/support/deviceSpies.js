@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 function installSpies() {
   const activity = { finishedClips: [], spokenTexts: [], vibrations: [] };
   window.deviceActivity = activity;
@@ -27,8 +29,17 @@ function installSpies() {
   };
 }
 
-/** Call before openApp. Clips really play; the returned function reads what the device did. */
+/** Call before openApp. Clips really play. */
 export async function spyOnDevice(page) {
   await page.addInitScript(installSpies);
-  return name => page.evaluate(key => window.deviceActivity[key], name);
+}
+
+export function readActivity(page, name) {
+  return page.evaluate(key => window.deviceActivity[key], name);
+}
+
+export function expectFinishedClip(page, clipName) {
+  return expect
+    .poll(() => readActivity(page, 'finishedClips'))
+    .toEqual([expect.stringContaining(clipName)]);
 }

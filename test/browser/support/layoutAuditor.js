@@ -1,68 +1,60 @@
+import { installDebounceSkip } from '../../../scripts/browser/previewControls';
 import { findLayoutFaults } from './findLayoutFaults';
 
-// Moves only the clock that taps are stamped with, so no audio timeout fires early.
-function skipDebounceInterval() {
-  window.skippedMs = (window.skippedMs ?? 0) + 400;
-  performance.now = () =>
-    Performance.prototype.now.call(performance) + window.skippedMs;
-}
+/** A step that turns every remaining page. Any other step is the test ID of a control to tap. */
+export const REMAINING_PAGES = null;
 
-function readEnabledControls() {
-  const buttons = [...document.querySelectorAll('button[data-testid]:enabled')];
-  return Object.fromEntries(
-    buttons
-      .filter(button => button.checkVisibility())
-      .map(button => {
-        const { x, y, width, height } = button.getBoundingClientRect();
-        return [button.dataset.testid, [x + width / 2, y + height / 2]];
-      }),
-  );
-}
-
-/** Moves through the app by real taps, and audits the screen after each one. */
-export function createLayoutAuditor(page, auditOptions) {
+// Runs inside the page: a round trip for each of 4,000 taps would take minutes.
+async function runSteps({ steps, auditOptions, findFaults }) {
   const faults = new Set();
   const reachedTestIds = new Set();
-  let controlCenters = {};
+  let controls;
 
   async function auditScreen() {
-    await page.evaluate(skipDebounceInterval);
-    const screenFaults = await page.evaluate(findLayoutFaults, auditOptions);
-    screenFaults.forEach(fault => faults.add(fault));
-    controlCenters = await page.evaluate(readEnabledControls);
-    Object.keys(controlCenters).forEach(testId => reachedTestIds.add(testId));
+    await new Promise(resolve => setTimeout(resolve));
+    findFaults(auditOptions).forEach(fault => faults.add(fault));
+    const buttons = [
+      ...document.querySelectorAll('button[data-testid]:enabled'),
+    ];
+    controls = new Map(
+      buttons
+        .filter(button => button.checkVisibility())
+        .map(button => [button.dataset.testid, button]),
+    );
+    controls.forEach((_, testId) => reachedTestIds.add(testId));
   }
 
-  function hasControl(testId) {
-    return testId in controlCenters;
-  }
-
-  /** Turns pages until the control is in view. */
+  // Hit-tests the centre, so a covered control is not tapped.
   async function tapControl(testId) {
-    while (!hasControl(testId)) {
-      if (!hasControl('page-next')) {
-        throw new Error(
-          `No page has an enabled control with testID ${testId}.`,
-        );
-      }
-      await tapControl('page-next');
+    if (!controls.has(testId)) {
+      throw new Error(`No page has an enabled control with testID ${testId}.`);
     }
-    await page.touchscreen.tap(...controlCenters[testId]);
+    const { x, y, width, height } = controls
+      .get(testId)
+      .getBoundingClientRect();
+    window.skipDebounceInterval();
+    document
+      .elementFromPoint(x + width / 2, y + height / 2)
+      .closest('button')
+      .click();
     await auditScreen();
   }
 
-  async function visitRemainingPages() {
-    while (hasControl('page-next')) {
+  await auditScreen();
+  for (const testId of steps) {
+    while (!controls.has(testId) && controls.has('page-next')) {
       await tapControl('page-next');
     }
+    if (testId !== null) {
+      await tapControl(testId);
+    }
   }
+  return { faults: [...faults], reachedTestIds: [...reachedTestIds] };
+}
 
-  return {
-    faults,
-    reachedTestIds,
-    auditScreen,
-    hasControl,
-    tapControl,
-    visitRemainingPages,
-  };
+/** Takes `steps` in turn, paging to each control, and audits the screen after every tap. */
+export async function auditSteps(page, steps, auditOptions) {
+  await page.evaluate(installDebounceSkip);
+  const findFaults = await page.evaluateHandle(`(${findLayoutFaults})`);
+  return page.evaluate(runSteps, { steps, auditOptions, findFaults });
 }
