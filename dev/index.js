@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
-import { DOCUMENT_KEY } from '../src/services/documentPersistence';
+import { DOCUMENT_KEY } from '../src/services/document/documentPersistence';
 import { audioPlayer } from './adapters/audioPlayer';
 import { deviceSpeech } from './adapters/deviceSpeech';
 import { createFiles } from './adapters/files';

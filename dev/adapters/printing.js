@@ -1,10 +1,5 @@
-import { Asset } from 'expo-asset';
+import { getFontUri } from '../getFontUri';
 import { renderPdf } from './renderPdf';
-
-const FONT_ASSETS = {
-  'IBMPlexSansArabic-Regular.ttf': require('../../src/assets/fonts/IBMPlexSansArabic-Regular.ttf'),
-  'IBMPlexSansArabic-Bold.ttf': require('../../src/assets/fonts/IBMPlexSansArabic-Bold.ttf'),
-};
 
 function readDataUrl(blob) {
   return new Promise((resolve, reject) => {
@@ -27,7 +22,7 @@ function loadFrame(html) {
 
 export const printing = {
   async readFontBase64(fileName) {
-    const response = await fetch(Asset.fromModule(FONT_ASSETS[fileName]).uri);
+    const response = await fetch(getFontUri(fileName));
     const dataUrl = await readDataUrl(await response.blob());
     return dataUrl.split(',')[1];
   },

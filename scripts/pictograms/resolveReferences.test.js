@@ -1,17 +1,9 @@
-const { execFileSync } = require('node:child_process');
+const { resolveReferences } = require('./resolveReferences');
 const { createSvgDocument } = require('./svgDocument');
 
-const RESOLVE_SCRIPT =
-  "require('./resolveReferences').resolveReferences(process.argv[1])";
-
-// Uses a child process because Jest cannot require fontkit, an ES module.
 function resolveIds(...ids) {
   const content = ids.map(id => `<use href="#${id}"/>`).join('');
-  return execFileSync(
-    process.execPath,
-    ['--print', RESOLVE_SCRIPT, createSvgDocument(content)],
-    { cwd: __dirname, encoding: 'utf8', stdio: 'pipe' },
-  );
+  return resolveReferences(createSvgDocument(content));
 }
 
 test('defines the parts that a part references', () => {

@@ -8,7 +8,7 @@ const Pill = styled(Touchable)`
   min-width: ${MIN_CARER_TARGET_SIZE}px;
   min-height: ${MIN_CARER_TARGET_SIZE}px;
   justify-content: center;
-  padding: 2px 14px;
+  padding: 2px ${({ $isCompact }) => ($isCompact ? 4 : 14)}px;
   border-width: 1px;
   border-radius: 24px;
   border-color: ${({ theme, $isSelected }) =>
@@ -17,14 +17,21 @@ const Pill = styled(Touchable)`
     $isSelected ? theme.colors.primary : theme.colors.surface};
 `;
 
-/** One option of a single-choice group. */
-export function Chip({ label, labelEn, isSelected, ...touchableProps }) {
+/** One option of a ChipGroup. */
+export function Chip({
+  label,
+  labelEn,
+  isCompact,
+  isSelected,
+  ...touchableProps
+}) {
   const color = isSelected ? 'onPrimary' : 'onSurface';
   return (
     <Pill
       accessibilityRole="radio"
       accessibilityLabel={label}
       aria-checked={isSelected}
+      $isCompact={isCompact}
       $isSelected={isSelected}
       {...touchableProps}
     >

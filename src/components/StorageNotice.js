@@ -2,12 +2,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import styled, { useTheme } from 'styled-components/native';
 
 import { useServices } from '../context/ServicesContext';
 import { useAppState } from '../context/useAppState';
+import { GAP } from '../domain/layout/sizes';
+import { hasRecoverableLossNotice } from '../domain/recovery';
+import { useFrameLayout } from '../hooks/useFrameLayout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { strings } from '../i18n/strings';
 import { radii } from '../theme/theme';
@@ -15,10 +17,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Flex';
 
-// The header stays uncovered: it has the spoken text and the gear.
-const HEADER_CLEARANCE = 64;
 const SLIDE_DURATION_MS = 200;
-const LOSS_NOTICES = ['data_reset', 'data_lost', 'data_repaired'];
 
 const Panel = styled.View`
   width: 94%;
@@ -66,17 +65,18 @@ const TOAST_CONFIG = {
 
 // A hidden toast stays in the accessibility tree, so it is unmounted instead.
 function NoticeToast({ title, message }) {
-  const insets = useSafeAreaInsets();
+  const { headerBottom } = useFrameLayout();
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
 
   useEffect(() => {
     Toast.show({
       text1: title,
       text2: message,
-      topOffset: insets.top + HEADER_CLEARANCE,
+      // The header stays uncovered: it has the spoken text and the gear.
+      topOffset: headerBottom + GAP,
       animationConfig: { type: 'timing', duration },
     });
-  }, [title, message, insets.top, duration]);
+  }, [title, message, headerBottom, duration]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
@@ -95,13 +95,12 @@ function NoticeToast({ title, message }) {
 /** Tells the carer about lost or unsaved data, until it is dismissed. */
 export function StorageNotice() {
   const notice = useAppState(state => state.notice);
-  const hasSnapshot = useAppState(state => state.recoverableSnapshot !== null);
+  const isRecoverable = useAppState(hasRecoverableLossNotice);
   if (notice === null) {
     return null;
   }
   const { notices, recoveryHint } = strings.storage;
   const { title, message } = notices[notice];
-  const isRecoverable = hasSnapshot && LOSS_NOTICES.includes(notice);
   return (
     <NoticeToast
       title={title}

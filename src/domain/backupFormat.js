@@ -22,10 +22,14 @@ export const MAX_BACKUP_BYTES =
 
 /** A failure whose `code` selects the message that the carer sees. */
 export class BackupError extends Error {
-  constructor(code) {
-    super(`Backup operation failed with code "${code}".`);
+  constructor(code, message = `Backup operation failed with code "${code}".`) {
+    super(message);
     this.code = code;
   }
+}
+
+export function getErrorCode(error, defaultCode) {
+  return error instanceof BackupError ? error.code : defaultCode;
 }
 
 function assertWithinLimits({ documentByteCount, mediaByteCount }) {
@@ -90,7 +94,10 @@ export function parseHeader(bytes, fileByteCount) {
     HEADER_BYTES + documentByteCount + mediaByteCount + CHECKSUM_BYTES;
   if (fileByteCount !== expectedByteCount) {
     const isTruncated = fileByteCount < expectedByteCount;
-    throw new BackupError(isTruncated ? 'truncated' : 'damaged');
+    throw new BackupError(
+      isTruncated ? 'truncated' : 'damaged',
+      `Expected fileByteCount ${expectedByteCount}, got ${fileByteCount}.`,
+    );
   }
   assertWithinLimits({ documentByteCount, mediaByteCount });
   const createdAt = new Date(readField('createdAtSeconds') * 1000);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { FONT_STEPS } from './layout/sizes';
 import { MAX_LOG_ENTRY_COUNT } from './limits';
 import {
   customPhraseSchema,
@@ -23,18 +24,25 @@ export const DEFAULT_SETTINGS = {
   voice: 'standard',
 };
 
+/** In right-to-left display order, so each hand lies on the side that it names. */
+export const SETTING_VALUES = {
+  handSide: ['right', 'left'],
+  speechRate: ['normal', 'slow'],
+  voice: ['standard', 'higher'],
+};
+
 const SETTING_SCHEMAS = {
-  fontStep: v.picklist([1, 2, 3, 4, 5]),
+  fontStep: v.picklist(FONT_STEPS),
   darkTheme: v.boolean(),
   oneHanded: v.boolean(),
-  handSide: v.picklist(['left', 'right']),
+  handSide: v.picklist(SETTING_VALUES.handSide),
   yesNoOnly: v.boolean(),
   vibration: v.boolean(),
   logEnabled: v.boolean(),
-  speechRate: v.picklist(['slow', 'normal']),
+  speechRate: v.picklist(SETTING_VALUES.speechRate),
   keepAwake: v.boolean(),
   englishLine: v.boolean(),
-  voice: v.picklist(['standard', 'higher']),
+  voice: v.picklist(SETTING_VALUES.voice),
 };
 
 const SECTION_NAMES = ['settings', 'customPhrases', 'usageCounts', 'log'];

@@ -11,6 +11,16 @@ export function filterLog(log, filter) {
     : log.filter(entry => getEntryType(entry) === filter);
 }
 
+/** Counts the entries on the local day of `time` (epoch milliseconds). */
+export function countEntriesOnDay(log, time) {
+  const dayStart = new Date(time).setHours(0, 0, 0, 0);
+  const dayEnd = new Date(time).setHours(24, 0, 0, 0);
+  return log.filter(entry => {
+    const entryTime = Date.parse(entry.spokenAt);
+    return entryTime >= dayStart && entryTime < dayEnd;
+  }).length;
+}
+
 /**
  * The stored order is the order of writing, which differs from the order of
  * `spokenAt` after the device clock is set back.

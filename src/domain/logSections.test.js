@@ -1,5 +1,5 @@
 import { createTimedEntry, getLocalTime } from '../../test/fixtures/logEntries';
-import { filterLog, groupLogByDay } from './logSections';
+import { countEntriesOnDay, filterLog, groupLogByDay } from './logSections';
 
 describe('filterLog', () => {
   const SOURCES = ['phrase', 'custom', 'pain', 'spell', 'yesno'];
@@ -64,4 +64,15 @@ describe('groupLogByDay', () => {
 
     expect(groupLogByDay([later, earlier])[0].data).toEqual([later, earlier]);
   });
+});
+
+test('countEntriesOnDay counts from one local midnight to the next', () => {
+  const log = [
+    getLocalTime(9, 23, 59),
+    getLocalTime(8, 23, 59),
+    getLocalTime(10, 0),
+    getLocalTime(9, 0),
+  ].map(time => createTimedEntry({ time }));
+
+  expect(countEntriesOnDay(log, getLocalTime(9, 15))).toBe(2);
 });

@@ -16,6 +16,8 @@ export const PHRASE_CATEGORIES = [
   'numbers',
 ];
 
+export const CUSTOM_PHRASE_CATEGORIES = ['mine', ...PHRASE_CATEGORIES];
+
 const URGENT_PHRASE_KEYS = [
   'bn_breathe',
   'ur_choking',
@@ -75,9 +77,11 @@ export const BUNDLED_MESSAGES = [
   HELP_MESSAGE,
 ];
 
-export const URGENT_PHRASES = URGENT_PHRASE_KEYS.map(phraseKey =>
-  BUNDLED_PHRASES.find(phrase => phrase.phraseKey === phraseKey),
-);
+export function findBundledPhrase(phraseKey) {
+  return BUNDLED_PHRASES.find(phrase => phrase.phraseKey === phraseKey);
+}
+
+export const URGENT_PHRASES = URGENT_PHRASE_KEYS.map(findBundledPhrase);
 
 export function createSpelledMessage(text) {
   return createMessage({ source: 'spell', text });

@@ -19,6 +19,10 @@ export function normalizePhraseText(text) {
 }
 
 /** Diacritics change the pronunciation, so they count; their order does not. */
+export function getPhraseTextKey(text) {
+  return text.normalize('NFC');
+}
+
 export function isSamePhraseText(firstText, secondText) {
-  return firstText.normalize('NFC') === secondText.normalize('NFC');
+  return getPhraseTextKey(firstText) === getPhraseTextKey(secondText);
 }

@@ -1,5 +1,12 @@
 import { createDefaultDocument, parseDocument } from './documentSchema';
 
+const LOSS_NOTICES = ['data_reset', 'data_lost', 'data_repaired'];
+
+/** Whether `notice` reports a loss while there is a snapshot to restore. */
+export function hasRecoverableLossNotice({ notice, recoverableSnapshot }) {
+  return recoverableSnapshot !== null && LOSS_NOTICES.includes(notice);
+}
+
 /** Returns the rows of `phrases` whose id is not in `otherPhrases`. */
 export function excludePhrases(phrases, otherPhrases) {
   const excludedIds = new Set(otherPhrases.map(phrase => phrase.id));
@@ -55,7 +62,7 @@ function selectLossNotice({ status, hasSnapshot, lostData }) {
     case 'repaired':
       return 'data_repaired';
     case 'incomplete':
-      return lostData?.customPhrases.length > 0 ? 'data_repaired' : null;
+      return lostData === null ? null : 'data_repaired';
     case 'absent':
       return hasSnapshot ? 'data_lost' : null;
     default:

@@ -17,7 +17,7 @@ function listCommunicationNotes(settings) {
     largeText: settings.fontStep >= LARGE_TEXT_FONT_STEP,
     slowSpeech: settings.speechRate === 'slow',
     englishLine: settings.englishLine,
-    recordingOff: !settings.logEnabled,
+    logDisabled: !settings.logEnabled,
   };
   return Object.keys(notes).filter(noteKey => notes[noteKey]);
 }

@@ -35,7 +35,7 @@ test.each([
   ],
   [{ fontStep: 4 }, ['allScreens', 'largeText', 'englishLine']],
   [{ speechRate: 'slow' }, ['allScreens', 'slowSpeech', 'englishLine']],
-  [{ logEnabled: false }, ['allScreens', 'englishLine', 'recordingOff']],
+  [{ logEnabled: false }, ['allScreens', 'englishLine', 'logDisabled']],
 ])('describes the settings %j with the notes %j', (settings, expectedKeys) => {
   expect(createContent({ settings }).noteKeys).toEqual(expectedKeys);
 });

@@ -1,20 +1,49 @@
 import { BackupError } from './backupFormat';
 import { MAX_CUSTOM_PHRASE_COUNT, MAX_MEDIA_BYTES } from './limits';
 import { countMediaBytes } from './phraseMedia';
+import { getPhraseTextKey } from './phraseText';
 import { excludePhrases } from './recovery';
 
-/** Replaces everything; the present log stays if the backup has none. */
+/** Replaces everything; the current log stays if the backup has none. */
 export function applyBackup(document, backupDocument) {
   const log = backupDocument.log.length > 0 ? backupDocument.log : document.log;
   return { ...backupDocument, log };
 }
 
+// A file outranks a pictogram, because the file that is not kept is deleted.
+function selectMedia(currentMedia, lostMedia) {
+  const fileMedia = [currentMedia, lostMedia].find(media => media?.fileName);
+  return fileMedia ?? currentMedia ?? lostMedia;
+}
+
+/** A lost phrase whose text is already listed contributes only its media. */
+function mergePhrasesByText(currentPhrases, lostPhrases) {
+  const phrases = [...currentPhrases];
+  const textKeys = phrases.map(phrase => getPhraseTextKey(phrase.textAr));
+  for (const lostPhrase of lostPhrases) {
+    const textKey = getPhraseTextKey(lostPhrase.textAr);
+    const index = textKeys.indexOf(textKey);
+    if (index === -1) {
+      phrases.push(lostPhrase);
+      textKeys.push(textKey);
+    } else {
+      const phrase = phrases[index];
+      phrases[index] = {
+        ...phrase,
+        picture: selectMedia(phrase.picture, lostPhrase.picture),
+        recording: selectMedia(phrase.recording, lostPhrase.recording),
+      };
+    }
+  }
+  return phrases;
+}
+
 /** Replaces the settings, and keeps phrases that were added after the loss. */
 export function applySnapshot(document, snapshot) {
-  const customPhrases = [
-    ...excludePhrases(snapshot.customPhrases, document.customPhrases),
-    ...document.customPhrases,
-  ].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+  const customPhrases = mergePhrasesByText(
+    document.customPhrases,
+    excludePhrases(snapshot.customPhrases, document.customPhrases),
+  ).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   if (
     customPhrases.length > MAX_CUSTOM_PHRASE_COUNT ||
     countMediaBytes(customPhrases) > MAX_MEDIA_BYTES

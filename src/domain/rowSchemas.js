@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { countCharacters, MAX_TEXT_LENGTH } from './limits';
+import { CUSTOM_PHRASE_CATEGORIES } from './phraseCatalog';
 
 const ISO_TIMESTAMP_PREFIX = /^\d{4}-\d\d-\d\dT/;
 const MEDIA_FILE_NAME_PATTERN = /^[a-z0-9]{8,32}\.[a-z0-9]{2,4}$/;
@@ -37,14 +38,7 @@ const recording = v.object({
 export const customPhraseSchema = v.object({
   id: nonEmptyString,
   textAr: phraseText,
-  category: v.picklist([
-    'basic_needs',
-    'feelings',
-    'body_parts',
-    'time',
-    'numbers',
-    'mine',
-  ]),
+  category: v.picklist(CUSTOM_PHRASE_CATEGORIES),
   createdAt: timestamp,
   updatedAt: timestamp,
   picture: v.nullish(picture, null),

@@ -4,12 +4,13 @@ import { useServices } from '../context/ServicesContext';
 
 /** Loads the stored data at start, and releases the audio outside the foreground. */
 export function useAppLifecycle() {
-  const { speaker, documentStore, phraseLibrary, backup } = useServices();
+  const { speaker, documentStore, phraseLibrary, temporaryFiles } =
+    useServices();
 
   useEffect(() => {
     speaker.prepare();
     documentStore.load().then(phraseLibrary.deleteOrphanMedia);
-    backup.deleteTemporaryFiles();
+    temporaryFiles.deleteAll();
 
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
@@ -21,5 +22,5 @@ export function useAppLifecycle() {
       }
     });
     return () => subscription.remove();
-  }, [speaker, documentStore, phraseLibrary, backup]);
+  }, [speaker, documentStore, phraseLibrary, temporaryFiles]);
 }

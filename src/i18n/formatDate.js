@@ -38,3 +38,9 @@ export function formatDate(date, language = 'ar') {
   const { months } = CALENDARS[language];
   return `${date.getDate()} ${months[date.getMonth()]} ${date.getFullYear()}`;
 }
+
+/** «9 يناير 2027، 10:42 ص» */
+export function formatDateTime(date, language = 'ar') {
+  const { comma } = CALENDARS[language];
+  return `${formatDate(date, language)}${comma} ${formatTime(date, language)}`;
+}

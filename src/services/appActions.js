@@ -1,8 +1,14 @@
 import { nanoid } from 'nanoid';
 import { clearLog, deleteLogEntry, recordMessage } from '../domain/usageLog';
 
-export function createAppActions({ documentStore }) {
+export function createAppActions({ documentStore, temporaryFiles }) {
   const { update } = documentStore;
+
+  // A cached report or backup may quote the deleted entries.
+  function deleteFromLog(updater) {
+    update(updater);
+    temporaryFiles.deleteAll();
+  }
 
   return {
     recordMessage(message) {
@@ -17,7 +23,8 @@ export function createAppActions({ documentStore }) {
         settings: { ...document.settings, ...patch },
       }));
     },
-    deleteLogEntry: id => update(document => deleteLogEntry(document, id)),
-    clearLog: () => update(clearLog),
+    deleteLogEntry: id =>
+      deleteFromLog(document => deleteLogEntry(document, id)),
+    clearLog: () => deleteFromLog(clearLog),
   };
 }

@@ -1,26 +1,75 @@
 import { createAppActions } from './appActions';
-import { createBackup } from './backup';
+import { createBackup } from './backup/backup';
 import { createCaptionStore } from './captionStore';
-import { createDocumentStore } from './documentStore';
-import { createPhraseLibrary } from './phraseLibrary';
-import { createReport } from './report';
-import { createSpeaker } from './speaker';
+import { createDataMaintenance } from './dataMaintenance';
+import { createDocumentStore } from './document/documentStore';
+import { createPhraseLibrary } from './phraseLibrary/phraseLibrary';
+import { createReport } from './report/report';
+import { createSpeaker } from './speaker/speaker';
 import { createSpellingStore } from './spellingStore';
 import { createTapFilter } from './tapFilter';
+import { createTemporaryFiles } from './temporaryFiles';
 
-/** Each factory receives the adapters and the services created before it. */
+/** Returns `adapters` together with every service. */
 export function createServices(adapters) {
-  const services = {
+  const {
+    audioPlayer,
+    deviceSpeech,
+    files,
+    pickers,
+    printing,
+    sharing,
+    storage,
+  } = adapters;
+
+  const captionStore = createCaptionStore();
+  const spellingStore = createSpellingStore();
+  const tapFilter = createTapFilter();
+  const speaker = createSpeaker({ audioPlayer, deviceSpeech });
+  const documentStore = createDocumentStore({ storage, files });
+  const temporaryFiles = createTemporaryFiles({ files });
+  const appActions = createAppActions({ documentStore, temporaryFiles });
+  const phraseLibrary = createPhraseLibrary({
+    documentStore,
+    files,
+    pickers,
+    speaker,
+    temporaryFiles,
+  });
+  const backup = createBackup({
+    documentStore,
+    files,
+    phraseLibrary,
+    pickers,
+    sharing,
+    temporaryFiles,
+  });
+  const dataMaintenance = createDataMaintenance({
+    captionStore,
+    documentStore,
+    files,
+    phraseLibrary,
+    spellingStore,
+  });
+  const report = createReport({
+    documentStore,
+    printing,
+    sharing,
+    temporaryFiles,
+  });
+
+  return {
     ...adapters,
-    speaker: createSpeaker(adapters),
-    documentStore: createDocumentStore(adapters),
-    captionStore: createCaptionStore(),
-    spellingStore: createSpellingStore(),
-    tapFilter: createTapFilter(),
+    appActions,
+    backup,
+    captionStore,
+    dataMaintenance,
+    documentStore,
+    phraseLibrary,
+    report,
+    speaker,
+    spellingStore,
+    tapFilter,
+    temporaryFiles,
   };
-  services.appActions = createAppActions(services);
-  services.phraseLibrary = createPhraseLibrary(services);
-  services.backup = createBackup(services);
-  services.report = createReport(services);
-  return services;
 }

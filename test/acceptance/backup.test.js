@@ -20,12 +20,12 @@ import { renderApp } from '../support/renderApp';
 
 const labels = strings.backup;
 const BACKUP_BYTES = readFileSync('test/fixtures/backupV1.nabra');
-const PRESENT = createDocument({
-  customPhrases: [createCustomPhrase('present')],
-  log: [createLogEntry('present', { text: 'رسالة خاصة' })],
+const CURRENT_DOCUMENT = createDocument({
+  customPhrases: [createCustomPhrase('current')],
+  log: [createLogEntry('current', { text: 'رسالة خاصة' })],
 });
 
-async function openBackupScreen(options = { document: PRESENT }) {
+async function openBackupScreen(options = { document: CURRENT_DOCUMENT }) {
   const app = await renderApp(options);
   await openSettings();
   await pressTestId('settings-backup');
@@ -101,7 +101,7 @@ test('says what a backup holds and what it replaces', async () => {
   expect(screen.getByText(labels.formatLogReplacement(5, 1))).toBeOnTheScreen();
 });
 
-test('says that the present log stays when the backup has none', async () => {
+test('says that the current log stays when the backup has none', async () => {
   const app = await openBackupScreen();
 
   await pickFile(app, await exportFile(app));
@@ -128,7 +128,17 @@ test('changes nothing when the carer declines', async () => {
   await pressTestId('dialog-cancel');
 
   expect(screen.getByText(labels.results.cancelled)).toBeOnTheScreen();
-  expect(app.storage.getStoredDocument()).toEqual(PRESENT);
+  expect(app.storage.getStoredDocument()).toEqual(CURRENT_DOCUMENT);
+});
+
+test('deletes the picked copy when the carer declines', async () => {
+  const app = await openBackupScreen();
+  await pickFile(app, BACKUP_BYTES);
+  expect(app.files.listCachedNames()).toEqual(['picked']);
+
+  await pressTestId('dialog-cancel');
+
+  expect(app.files.listCachedNames()).toEqual([]);
 });
 
 test('says that nothing changed when the picker is cancelled', async () => {

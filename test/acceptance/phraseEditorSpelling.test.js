@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createCustomPhrase, createRows } from '../fixtures/documents';
+import { getStoredPhrases } from '../support/dataServices';
 import {
   advanceTime,
   pressElement,
   pressTestId,
 } from '../support/interactions';
-import { getStoredPhrases } from '../support/phraseScreens';
 import { renderApp } from '../support/renderApp';
 
 async function renderEditorFromBoard(document) {
@@ -65,4 +65,18 @@ test('Save names the limit when 500 phrases exist', async () => {
   await pressTestId('editor-save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/500 عبارة/);
+});
+
+test('the display stays on in the editor', async () => {
+  const { keepAwake } = await renderEditorFromBoard();
+
+  expect(keepAwake.isActive).toBe(true);
+});
+
+test('the display stays on after the editor closes', async () => {
+  const { keepAwake } = await renderEditorFromBoard();
+
+  await pressTestId('editor-cancel');
+
+  expect(keepAwake.isActive).toBe(true);
 });

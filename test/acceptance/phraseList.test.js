@@ -5,8 +5,18 @@ import {
   createRecordedPhrase,
   createRows,
 } from '../fixtures/documents';
-import { getButton, pressButton, pressTestId } from '../support/interactions';
-import { getStoredPhrases, renderPhraseList } from '../support/phraseScreens';
+import { getStoredPhrases } from '../support/dataServices';
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  pressTestId,
+} from '../support/interactions';
+import {
+  renderPhraseEditor,
+  renderPhraseList,
+  savePhraseText,
+} from '../support/phraseScreens';
 
 const PHRASE = { ...createRecordedPhrase('1', 1024), category: 'feelings' };
 
@@ -21,13 +31,29 @@ test('shows an empty state without custom phrases', async () => {
   expect(screen.getByText('لا توجد عبارات خاصة بعد')).toBeOnTheScreen();
 });
 
-test('lists the newest phrase first, with its category and recording badge', async () => {
+test('lists the newest phrase first', async () => {
   await renderPhraseList([createCustomPhrase('0'), PHRASE]);
 
-  const [newestRow, oldestRow] = screen.getAllByTestId('custom-list-row');
+  const [firstRow] = screen.getAllByTestId('custom-list-row');
 
-  expect(newestRow).toHaveTextContent(/عبارة 1.*مشاعري.*تسجيل/);
-  expect(within(oldestRow).queryByText('تسجيل')).toBeNull();
+  expect(firstRow).toHaveTextContent(/عبارة 1/);
+});
+
+test('shows the category of a phrase', async () => {
+  await renderPhraseList([PHRASE]);
+
+  expect(screen.getByTestId('custom-list-row')).toHaveTextContent(
+    /عبارة 1.*مشاعري/,
+  );
+});
+
+test('shows the recording badge only on a phrase with a recording', async () => {
+  await renderPhraseList([createCustomPhrase('0'), PHRASE]);
+
+  const [recordedRow, plainRow] = screen.getAllByTestId('custom-list-row');
+
+  expect(recordedRow).toHaveTextContent(/مشاعري.*تسجيل/);
+  expect(within(plainRow).queryByText('تسجيل')).toBeNull();
 });
 
 test('shows how much of the media limit is used', async () => {
@@ -77,6 +103,27 @@ test('keeps the row and shows the cause when the deletion cannot be stored', asy
 
   expect(screen.getByRole('alert')).toHaveTextContent(/تعذّر حفظ التغيير/);
   expect(screen.getByText(PHRASE.textAr)).toBeOnTheScreen();
+});
+
+describe('Add, which lies under the Save of the editor,', () => {
+  beforeEach(async () => {
+    await renderPhraseEditor();
+    await savePhraseText('أريد شاي');
+  });
+
+  test('ignores a tap within 400 ms of saving', async () => {
+    await advanceTime(399);
+    await pressButton('إضافة عبارة');
+
+    expect(screen.getByTestId('custom-list-screen')).toBeOnTheScreen();
+  });
+
+  test('opens the editor after 400 ms', async () => {
+    await advanceTime(400);
+    await pressButton('إضافة عبارة');
+
+    expect(screen.getByTestId('editor-screen')).toBeOnTheScreen();
+  });
 });
 
 describe('with 500 phrases', () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getStoredPhrases } from '../support/dataServices';
 import {
   advanceTime,
   getButton,
@@ -6,11 +7,7 @@ import {
   pressRole,
   pressTestId,
 } from '../support/interactions';
-import {
-  getStoredPhrases,
-  renderPhraseEditor,
-  savePhraseText,
-} from '../support/phraseScreens';
+import { renderPhraseEditor, savePhraseText } from '../support/phraseScreens';
 
 function choosePhoto({ files, pickers }) {
   pickers.selectNext(files.addCachedFile('resized.jpg', 'pixels'));

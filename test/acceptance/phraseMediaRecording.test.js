@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_RECORDING_BYTES } from '../../src/domain/limits';
 import { createRecordedPhrase, createRows } from '../fixtures/documents';
+import { getStoredPhrases } from '../support/dataServices';
 import { advanceTime, pressButton } from '../support/interactions';
 import {
-  getStoredPhrases,
   renderPhraseEditor,
   renderPhraseList,
   savePhraseText,

@@ -134,6 +134,7 @@ describe('suggestions', () => {
   test('forget an own word when the log is cleared', async () => {
     await renderSection('spell', { document: { log } });
     await pressButtons(['ز', 'ن']);
+    expect(screen.getByText('زنجبيلية')).toBeOnTheScreen();
 
     await openSettings();
     await pressTestId('settings-log');

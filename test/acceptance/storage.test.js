@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { strings } from '../../src/i18n/strings';
-import { READ_TIMEOUT_MS } from '../../src/services/documentStore';
+import { READ_TIMEOUT_MS } from '../../src/services/document/documentStore';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import fullFixture from '../fixtures/documentV1Full.json';
 import {
@@ -77,10 +77,46 @@ test('says when a message could not be saved', async () => {
   expect(screen.getByText(notices.write_failed.title)).toBeOnTheScreen();
 });
 
+describe('when a write fails behind the reset notice', () => {
+  let storage;
+
+  beforeEach(async () => {
+    storage = createFakeStorage('{');
+    storage.shouldFailWrites = true;
+    await renderApp({ storage });
+    await advanceTime(100);
+  });
+
+  test('reports it once the reset notice is dismissed', async () => {
+    await pressButton(strings.common.close);
+
+    expect(screen.getByText(notices.write_failed.title)).toBeOnTheScreen();
+  });
+
+  test('does not report it after a later write has succeeded', async () => {
+    storage.shouldFailWrites = false;
+    await pressTestId('toolbar-yes');
+    await advanceTime(100);
+
+    await pressButton(strings.common.close);
+
+    expect(queryNotice()).toBeNull();
+  });
+});
+
 test('points to Settings when lost data can be restored', async () => {
   await renderAfterReset();
 
   expect(queryNotice()).toHaveTextContent(recoveryHint, { exact: false });
+});
+
+test('replaces the loss notice with the restore card in Settings', async () => {
+  await renderAfterReset();
+
+  await openSettings();
+
+  expect(screen.getByText(snapshot.title)).toBeOnTheScreen();
+  expect(queryNotice()).not.toBeOnTheScreen();
 });
 
 test('offers no restore in Settings when nothing was lost', async () => {

@@ -12,7 +12,8 @@ const LOG = [
   createTimedEntry({ text: 'أريد ماء', time: getLocalTime(9, 10, 15) }),
 ];
 const DELETE_WATER_LABEL = 'حذف «أريد ماء»، 10:15 ص';
-const RECORDING_OFF_TEXT = 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.';
+const DELETE_COFFEE_LABEL = 'حذف «قهوة»، 9:30 ص';
+const LOG_DISABLED_TEXT = 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.';
 
 async function readStoredDocument(storage) {
   await advanceTime(1000);
@@ -32,6 +33,26 @@ describe('deleting a row', () => {
 
     expect(listTexts('log-text')).toEqual(['قهوة']);
     expect((await readStoredDocument(storage)).log).toEqual([LOG[0]]);
+  });
+
+  test('ignores a tap on the next row within 400 ms', async () => {
+    await renderUsageLog(LOG);
+
+    await pressButton(DELETE_WATER_LABEL);
+    await advanceTime(399);
+    await pressButton(DELETE_COFFEE_LABEL);
+
+    expect(listTexts('log-text')).toEqual(['قهوة']);
+  });
+
+  test('deletes the next row after 400 ms', async () => {
+    await renderUsageLog(LOG);
+
+    await pressButton(DELETE_WATER_LABEL);
+    await advanceTime(400);
+    await pressButton(DELETE_COFFEE_LABEL);
+
+    expect(listTexts('log-text')).toEqual([]);
   });
 
   test('deletes a cached report, which may quote the row', async () => {
@@ -79,26 +100,26 @@ describe('clear all', () => {
   });
 });
 
-describe('with recording off', () => {
+describe('with the log disabled', () => {
   test('says so when the log is empty', async () => {
     await renderUsageLog([], { logEnabled: false });
 
-    expect(screen.getByText(RECORDING_OFF_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(LOG_DISABLED_TEXT)).toBeOnTheScreen();
   });
 
   test('says so above the earlier entries', async () => {
     await renderUsageLog(LOG, { logEnabled: false });
 
-    expect(screen.getByText(RECORDING_OFF_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(LOG_DISABLED_TEXT)).toBeOnTheScreen();
     expect(listTexts('log-text')).toHaveLength(2);
   });
 
-  test('turns recording on from the notice', async () => {
+  test('enables the log from the notice', async () => {
     const { storage } = await renderUsageLog([], { logEnabled: false });
 
     await pressButton('تشغيل التسجيل');
 
-    expect(screen.queryByText(RECORDING_OFF_TEXT)).toBeNull();
+    expect(screen.queryByText(LOG_DISABLED_TEXT)).toBeNull();
     expect((await readStoredDocument(storage)).settings.logEnabled).toBe(true);
   });
 });

@@ -1,10 +1,10 @@
-/** Records each shared file, with its `bytes` if `files` is given. */
+/** Records each shared file with its `bytes`. */
 export function createFakeSharing(files) {
   const sharedFiles = [];
   return {
     sharedFiles,
     async shareFile(file) {
-      const bytes = await files?.readUriRange(file.uri, 0, Infinity);
+      const bytes = await files.readUriRange(file.uri, 0, Infinity);
       sharedFiles.push({ ...file, bytes });
     },
   };

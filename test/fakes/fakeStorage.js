@@ -1,4 +1,4 @@
-import { DOCUMENT_KEY } from '../../src/services/documentPersistence';
+import { DOCUMENT_KEY } from '../../src/services/document/documentPersistence';
 
 export function createFakeStorage(initialText = null) {
   const items = new Map([[DOCUMENT_KEY, initialText]]);

@@ -21,12 +21,12 @@ describe.each(Object.values(fonts))('fontFamily %s', fontFamily => {
     ).toContain(fileName);
   });
 
-  test('is the PostScript name of a resource of the Xcode target', async () => {
+  test('is the PostScript name of a resource of the Xcode target', () => {
     const fontPath = listBuildPhaseFiles('Resources').find(filePath =>
       filePath.endsWith(fileName),
     );
 
-    expect(await readPostScriptName(fontPath)).toBe(fontFamily);
+    expect(readPostScriptName(fontPath)).toBe(fontFamily);
   });
 
   test('is registered in Info.plist', async () => {

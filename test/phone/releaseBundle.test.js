@@ -1,5 +1,4 @@
-import { hash } from 'node:crypto';
-import fs from 'node:fs';
+import { hashFile } from '../../scripts/audio/hashFile';
 import { PLATFORMS, listFiles } from '../../scripts/phone/project';
 import {
   buildReleaseBundle,
@@ -9,10 +8,6 @@ import { readText } from './support/nativeFiles';
 
 const BUILD_TIMEOUT_MS = 8 * 60 * 1000;
 const MEGABYTE = 1000 * 1000;
-
-function hashFile(filePath) {
-  return hash('sha256', fs.readFileSync(filePath));
-}
 
 const bundles = {};
 

@@ -1,31 +1,13 @@
 import { listPhraseMedia } from '../../src/domain/phraseMedia';
-import { createBackup } from '../../src/services/backup';
-import { createCaptionStore } from '../../src/services/captionStore';
-import { createDocumentStore } from '../../src/services/documentStore';
-import { getMediaPath } from '../../src/services/mediaPaths';
-import { createPhraseLibrary } from '../../src/services/phraseLibrary';
-import { createSpellingStore } from '../../src/services/spellingStore';
+import { createServices } from '../../src/services/createServices';
+import { getMediaPath } from '../../src/services/phraseLibrary/mediaPaths';
+import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createFakeFiles } from '../fakes/fakeFiles';
-import { createFakePickers } from '../fakes/fakePickers';
-import { createFakeSharing } from '../fakes/fakeSharing';
 import { createFakeStorage } from '../fakes/fakeStorage';
 
-/** Starts the data services. Pass an earlier result to relaunch on its data. */
-export async function launchServices({
-  storage = createFakeStorage(),
-  files = createFakeFiles(),
-} = {}) {
-  const services = {
-    storage,
-    files,
-    pickers: createFakePickers(),
-    sharing: createFakeSharing(files),
-    documentStore: createDocumentStore({ storage, files }),
-    captionStore: createCaptionStore(),
-    spellingStore: createSpellingStore(),
-  };
-  services.phraseLibrary = createPhraseLibrary(services);
-  services.backup = createBackup(services);
+/** Starts the services. Pass an earlier result to relaunch on its data. */
+export async function launchServices({ storage, files } = {}) {
+  const services = createServices(createFakeAdapters({ storage, files }));
   await services.documentStore.load();
   await services.documentStore.flush();
   await services.phraseLibrary.deleteOrphanMedia();
@@ -54,6 +36,10 @@ export function relaunchWithStoredText(services, text) {
 
 export function getState(services) {
   return services.documentStore.getState();
+}
+
+export function getStoredPhrases({ storage }) {
+  return storage.getStoredDocument().customPhrases;
 }
 
 export function saveSections({ documentStore }, sections) {
@@ -90,9 +76,15 @@ export async function exportBytes(services, options) {
   return services.sharing.sharedFiles.at(-1).bytes;
 }
 
-export function importBytes(services, bytes, options) {
+export function pickBytes(services, bytes, options) {
   services.pickers.selectNext(services.files.addCachedFile('DOC-0001', bytes));
-  return services.backup.importBackup(
-    createTask({ confirmRestore: () => true, ...options }),
+  return services.backup.pickBackup(createTask(options));
+}
+
+/** Picks `bytes`, restores them if they are accepted, and resolves the result code. */
+export async function importBytes(services, bytes, options) {
+  const { backupFile, resultCode } = await pickBytes(services, bytes, options);
+  return (
+    resultCode ?? services.backup.restoreBackup(backupFile, createTask(options))
   );
 }

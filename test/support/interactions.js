@@ -80,7 +80,7 @@ export function openSettings() {
   return holdElement(screen.getByTestId('settings-button'), 2000);
 }
 
-export function hasNextPage() {
+function hasNextPage() {
   const button = screen.queryByTestId('page-next');
   return button !== null && !button.props['aria-disabled'];
 }

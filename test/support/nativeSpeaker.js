@@ -1,5 +1,5 @@
 import { Image, NativeModules } from 'react-native';
-import { createSpeaker } from '../../src/services/speaker';
+import { createSpeaker } from '../../src/services/speaker/speaker';
 import { createFakeSoundModule } from '../fakes/fakeSoundModule';
 import { createFakeSpeechLibrary } from '../fakes/fakeSpeechLibrary';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { listPhraseMedia } from '../../src/domain/phraseMedia';
-import { getMediaPath } from '../../src/services/mediaPaths';
+import { getMediaPath } from '../../src/services/phraseLibrary/mediaPaths';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { openSettings, pressButton, pressTestId } from './interactions';
 import { renderApp } from './renderApp';
@@ -34,8 +34,4 @@ export function typePhraseText(text) {
 export function savePhraseText(text) {
   typePhraseText(text);
   return pressTestId('editor-save');
-}
-
-export function getStoredPhrases({ storage }) {
-  return storage.getStoredDocument().customPhrases;
 }

@@ -1,16 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
-import { createFakeFiles } from '../fakes/fakeFiles';
-import { createFakeKeepAwake } from '../fakes/fakeKeepAwake';
-import { createFakePickers } from '../fakes/fakePickers';
-import { createFakePrinting } from '../fakes/fakePrinting';
-import { createFakeSharing } from '../fakes/fakeSharing';
-import { createFakeSpeaker } from '../fakes/fakeSpeaker';
+import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createFakeStorage } from '../fakes/fakeStorage';
-import { createFakeVibration } from '../fakes/fakeVibration';
 import { createDocument } from '../fixtures/documents';
+import './ignoreModalWarning';
 import { advanceTime, pressTestId, turnPage } from './interactions';
 
 const PHONE_METRICS = {
@@ -45,31 +39,18 @@ export async function renderApp({
   document,
   settings,
   storage = createSeededStorage(document, settings),
-  files = createFakeFiles(),
-  speaker = createFakeSpeaker(),
-  metrics = PHONE_METRICS,
-  GradientView = View,
+  files,
+  GradientView,
 } = {}) {
-  const adapters = {
-    audioPlayer: speaker.audioPlayer,
-    deviceSpeech: speaker.deviceSpeech,
-    files,
-    GradientView,
-    keepAwake: createFakeKeepAwake(),
-    pickers: createFakePickers(),
-    printing: createFakePrinting(files),
-    sharing: createFakeSharing(files),
-    storage,
-    vibration: createFakeVibration(),
-  };
+  const adapters = createFakeAdapters({ storage, files, GradientView });
 
   render(
-    <SafeAreaProvider initialMetrics={metrics}>
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App adapters={adapters} />
     </SafeAreaProvider>,
   );
   await advanceTime(0);
-  return { ...adapters, speaker };
+  return { ...adapters, speaker: adapters.fakeSpeaker };
 }
 
 export async function restartApp({ storage, files }) {

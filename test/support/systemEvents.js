@@ -1,14 +1,23 @@
 import { act } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
+const originalMethods = new Map();
+
+afterEach(() => {
+  originalMethods.forEach((method, emitter) => {
+    emitter.addEventListener = method;
+  });
+  originalMethods.clear();
+});
+
+// Not jest.spyOn: restoring a spy would erase the preset's own AppState mock.
 function captureListeners(emitter) {
   const listeners = new Set();
-  jest
-    .spyOn(emitter, 'addEventListener')
-    .mockImplementation((eventName, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
+  originalMethods.set(emitter, emitter.addEventListener);
+  emitter.addEventListener = (eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
   return listeners;
 }
 

@@ -6,6 +6,15 @@ export const WORD_INDEX_RADIX = 36;
 
 let lexicon = null;
 
+/** `entry` is "wordIndex:weight", or "wordIndex" for a weight of 1. */
+function parseFollower(entry) {
+  const [indexText, weightText = '1'] = entry.split(':');
+  return {
+    wordIndex: parseInt(indexText, WORD_INDEX_RADIX),
+    weight: Number(weightText),
+  };
+}
+
 /** scripts/prediction/compileLexicon.js writes and describes the format. */
 function parseLexicon(table) {
   const words = table.words.split(' ');
@@ -21,11 +30,11 @@ function parseLexicon(table) {
     getFollowers(context) {
       const contextIndex = findKeyIndex(contexts, context);
       const entries = followerLists[contextIndex]?.split(' ') ?? [];
-      const indexes = entries.map(entry => parseInt(entry, WORD_INDEX_RADIX));
+      const followers = entries.map(parseFollower);
       return createVocabulary({
-        words: indexes.map(index => words[index]),
-        keys: indexes.map(index => keys[index]),
-        weights: entries.map(entry => Number(entry.split(':')[1] ?? 1)),
+        words: followers.map(({ wordIndex }) => words[wordIndex]),
+        keys: followers.map(({ wordIndex }) => keys[wordIndex]),
+        weights: followers.map(({ weight }) => weight),
       });
     },
   };

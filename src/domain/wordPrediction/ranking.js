@@ -4,7 +4,7 @@ import {
   findUnclassifiedCompletions,
 } from './clitics';
 
-const SLOT_COUNT = 3;
+export const SUGGESTION_COUNT = 3;
 // Larger than any probability, so that own words precede the lexicon's.
 const OWN_WORD_BONUS = 2;
 // The weight that each distinct follower passes on to the shorter context.
@@ -111,9 +111,9 @@ export function createRanker({ lexicon, ownWords, contexts }) {
     const candidates = mergeCompletions(sources, prefixKey)
       .map(candidate => ({ candidate, score: scoreCandidate(candidate) }))
       .sort((first, second) => second.score - first.score)
-      .slice(0, SLOT_COUNT)
+      .slice(0, SUGGESTION_COUNT)
       .map(({ candidate }) => candidate);
-    if (candidates.length === SLOT_COUNT) {
+    if (candidates.length === SUGGESTION_COUNT) {
       return candidates;
     }
     const fallbacks = findFallbackCompletions(
@@ -122,7 +122,7 @@ export function createRanker({ lexicon, ownWords, contexts }) {
     );
     return removeDuplicateKeys([...candidates, ...fallbacks]).slice(
       0,
-      SLOT_COUNT,
+      SUGGESTION_COUNT,
     );
   };
 }

@@ -1,16 +1,10 @@
 import { MAX_BACKUP_BYTES } from '../../domain/backupFormat';
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_CUSTOM_PHRASE_COUNT,
-  MAX_MEDIA_BYTES,
-} from '../../domain/limits';
-import { formatDate, formatTime } from '../formatDate';
+import { MAX_CUSTOM_PHRASE_COUNT, MAX_MEDIA_BYTES } from '../../domain/limits';
+import { formatDateTime } from '../formatDate';
+import { formatMegabytes } from '../formatMegabytes';
 import { common } from './common';
 
 const { formatMessageCount, formatPhraseCount } = common;
-
-const formatMegabytes = byteCount =>
-  `${Math.ceil(byteCount / BYTES_PER_MEGABYTE)} ميغابايت`;
 
 export const backup = {
   title: 'النسخ الاحتياطي',
@@ -38,14 +32,14 @@ export const backup = {
 
   confirmTitle: 'استعادة هذه النسخة؟',
   confirm: 'استعادة',
-  formatCreatedAt: date => `حُفظت في ${formatDate(date)}، ${formatTime(date)}`,
+  formatCreatedAt: date => `حُفظت في ${formatDateTime(date)}`,
   formatReplacement: phraseCount =>
     phraseCount === 0
       ? 'تحلّ محلّ الإعدادات والأكثر استخدامًا في هذا الجهاز.'
       : `تحلّ محلّ الإعدادات والأكثر استخدامًا والعبارات الخاصة في هذا الجهاز (${formatPhraseCount(phraseCount)}).`,
   logKept: 'ليس فيها سجل استخدام، فيبقى السجل الحالي كما هو.',
-  formatLogReplacement: (backupCount, presentCount) =>
-    `سجلها (${formatMessageCount(backupCount)}) يحلّ محلّ السجل الحالي (${formatMessageCount(presentCount)}).`,
+  formatLogReplacement: (backupCount, currentCount) =>
+    `سجلها (${formatMessageCount(backupCount)}) يحلّ محلّ السجل الحالي (${formatMessageCount(currentCount)}).`,
 
   stages: {
     exporting: 'جارٍ تجهيز النسخة…',

@@ -1,5 +1,4 @@
 import {
-  BYTES_PER_MEGABYTE,
   MAX_CUSTOM_PHRASE_COUNT,
   MAX_MEDIA_BYTES,
   MAX_RECORDING_BYTES,
@@ -7,10 +6,7 @@ import {
   MAX_TEXT_LENGTH,
 } from '../../domain/limits';
 import { formatCount } from '../formatCount';
-
-// Rounds up, so that a small file never reads as 0.
-const convertToMegabytes = byteCount =>
-  Math.ceil((byteCount / BYTES_PER_MEGABYTE) * 10) / 10;
+import { convertToMegabytes, formatMegabytes } from '../formatMegabytes';
 
 const formatDuration = durationMs =>
   formatCount(Math.round(durationMs / 1000), {
@@ -23,8 +19,8 @@ const formatDuration = durationMs =>
   });
 
 const maxDuration = formatDuration(MAX_RECORDING_DURATION_MS);
-const maxRecordingSize = `${convertToMegabytes(MAX_RECORDING_BYTES)} ميغابايت`;
-const maxMediaSize = `${convertToMegabytes(MAX_MEDIA_BYTES)} ميغابايت`;
+const maxRecordingSize = formatMegabytes(MAX_RECORDING_BYTES);
+const maxMediaSize = formatMegabytes(MAX_MEDIA_BYTES);
 
 export const phraseEditor = {
   newTitle: 'عبارة جديدة',

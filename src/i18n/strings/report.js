@@ -1,4 +1,4 @@
-import { formatDate, formatTime } from '../formatDate';
+import { formatDate, formatDateTime } from '../formatDate';
 import { common } from './common';
 
 const ar = {
@@ -22,7 +22,7 @@ const ar = {
     largeText: 'النص معروض بخط كبير.',
     slowSpeech: 'التطبيق ينطق الرسائل ببطء.',
     englishLine: 'تظهر الرسائل الجاهزة بالإنجليزية أيضًا.',
-    recordingOff: 'التسجيل متوقف، وقد تنقص هذه الصفحة رسائل أحدث.',
+    logDisabled: 'التسجيل متوقف، وقد تنقص هذه الصفحة رسائل أحدث.',
   },
   pain: 'درجات الألم المذكورة',
   formatPainCount: count => `${common.formatMessageCount(count)} في آخر 7 أيام`,
@@ -33,7 +33,7 @@ const ar = {
   latest: 'آخر الرسائل',
   latestOrder: 'الأحدث أولًا',
   noMessages: 'لا رسائل',
-  formatTimestamp: date => `${formatDate(date)}، ${formatTime(date)}`,
+  formatTimestamp: date => formatDateTime(date),
   formatCoverage: (count, date) =>
     `في السجل ${common.formatMessageCount(count)} منذ ${formatDate(date)}.`,
   disclaimer: 'نبرة وسيلة تواصل. تنقل هذه الصفحة ما قيل، وليست نصيحة طبية.',
@@ -61,7 +61,7 @@ const en = {
     largeText: 'Text is shown in large type.',
     slowSpeech: 'The app speaks messages slowly.',
     englishLine: 'Ready-made messages also appear in English.',
-    recordingOff: 'Recording is off, so newer messages may be missing.',
+    logDisabled: 'Recording is off, so newer messages may be missing.',
   },
   pain: 'Reported pain levels',
   formatRange: range => `Last ${range}`,
@@ -71,8 +71,7 @@ const en = {
   latest: 'Latest messages',
   latestOrder: 'Newest first',
   noMessages: 'No messages',
-  formatTimestamp: date =>
-    `${formatDate(date, 'en')}, ${formatTime(date, 'en')}`,
+  formatTimestamp: date => formatDateTime(date, 'en'),
   formatCoverage: (count, date) =>
     `Messages in the log since ${formatDate(date, 'en')}: ${count}.`,
   disclaimer: 'Nabra is a communication aid. This page is not medical advice.',

@@ -27,8 +27,8 @@ const ar = {
   noMatchTitle: 'لا رسائل من هذا النوع',
   noMatchHint: 'في السجل رسائل من أنواع أخرى.',
   showAll: 'عرض الكل',
-  recordingOff: 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.',
-  enableRecording: 'تشغيل التسجيل',
+  logDisabled: 'التسجيل متوقف، فلا تُضاف الرسائل الجديدة.',
+  enableLog: 'تشغيل التسجيل',
   chart: {
     title: 'الألم',
     rangeGroup: 'مدة مخطط الألم',
@@ -63,8 +63,8 @@ const en = {
   emptyTitle: 'Nothing spoken yet',
   noMatchTitle: 'No messages of this type',
   showAll: 'Show all',
-  recordingOff: 'Recording is off. Nothing new is added.',
-  enableRecording: 'Turn recording on',
+  logDisabled: 'Recording is off. Nothing new is added.',
+  enableLog: 'Turn recording on',
   chart: {
     title: 'Pain',
     ranges: { day: '24 hours', week: '7 days' },

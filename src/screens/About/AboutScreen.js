@@ -40,7 +40,7 @@ export function AboutScreen() {
   const labels = strings.about;
 
   return (
-    <CarerFrame title={labels.title} testID="about-screen">
+    <CarerFrame title={labels.title}>
       <Heading>
         <AppIcon source={require('../../assets/appIcon.png')} />
         <AppText isBold size={28} align="center">

@@ -3,7 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 
 import { ActionCard } from '../../components/ActionCard';
 import { AppText } from '../../components/AppText';
-import { BackupResultNotice } from '../../components/BackupResultNotice';
+import { OperationResultNotice } from '../../components/OperationResultNotice';
 import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -20,7 +20,7 @@ function renderFooter({ progress, resultCode, cancelTask }) {
   if (progress) {
     return <TaskProgress {...progress} onCancel={cancelTask} />;
   }
-  return resultCode && <BackupResultNotice resultCode={resultCode} />;
+  return resultCode && <OperationResultNotice resultCode={resultCode} />;
 }
 
 export function BackupScreen() {
@@ -35,7 +35,7 @@ export function BackupScreen() {
       )}
 
       <SectionLabel>{strings.backup.exportSection}</SectionLabel>
-      <ExportCard disabled={isDisabled} onExport={task.startExport} />
+      <ExportCard disabled={isDisabled} onExport={task.exportBackup} />
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {strings.backup.privacy}
       </AppText>
@@ -52,15 +52,15 @@ export function BackupScreen() {
           Icon={FolderOpen}
           label={strings.backup.import}
           disabled={isDisabled}
-          onPress={task.startImport}
+          onPress={task.pickBackup}
         />
       </ActionCard>
 
-      {task.backupToConfirm && (
+      {task.backupFile && (
         <RestoreDialog
-          backupFile={task.backupToConfirm}
-          onConfirm={task.acceptRestore}
-          onCancel={task.cancelTask}
+          backupFile={task.backupFile}
+          onConfirm={task.confirmRestore}
+          onCancel={task.declineRestore}
         />
       )}
     </CarerFrame>

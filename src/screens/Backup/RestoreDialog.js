@@ -8,7 +8,7 @@ import { ContentCounts } from './ContentCounts';
 
 /** Says what a verified backup holds and what it would replace. */
 export function RestoreDialog({ backupFile, onConfirm, onCancel }) {
-  const present = useAppState(state => state.document);
+  const currentDocument = useAppState(state => state.document);
   const { customPhrases, log } = backupFile.document;
 
   return (
@@ -24,7 +24,9 @@ export function RestoreDialog({ backupFile, onConfirm, onCancel }) {
       <ContentCounts customPhrases={customPhrases} />
       <InlineNotice
         tone="warning"
-        text={strings.backup.formatReplacement(present.customPhrases.length)}
+        text={strings.backup.formatReplacement(
+          currentDocument.customPhrases.length,
+        )}
       />
       {log.length === 0 ? (
         <InlineNotice text={strings.backup.logKept} />
@@ -33,7 +35,7 @@ export function RestoreDialog({ backupFile, onConfirm, onCancel }) {
           tone="warning"
           text={strings.backup.formatLogReplacement(
             log.length,
-            present.log.length,
+            currentDocument.log.length,
           )}
         />
       )}

@@ -1,8 +1,8 @@
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Column, Fill, Row } from '../../components/Flex';
 import { strings } from '../../i18n/strings';
+import { ProgressBar } from './ProgressBar';
 
 // These stages wait for a system sheet, which has its own cancel button.
 const SYSTEM_STAGES = ['picking', 'sharing'];

@@ -1,60 +1,64 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 
 /**
- * Runs one export or import at a time, and cancels it when the screen closes.
- * At most one of `progress`, `backupToConfirm` and `resultCode` is set.
+ * Runs one backup operation at a time, and cancels it when the screen closes.
+ * At most one of `progress`, `backupFile` (to confirm) and `resultCode` is set.
  */
 export function useBackupTask() {
   const { backup } = useServices();
+  const { runTask } = useExclusiveTask();
   const [state, setState] = useState({});
-  const runningTask = useRef(null);
+  const controllerRef = useRef(null);
 
   function cancelTask() {
-    runningTask.current?.controller.abort();
-  }
-
-  function acceptRestore() {
-    runningTask.current?.resolveConfirmation(true);
+    controllerRef.current?.abort();
   }
 
   useEffect(() => cancelTask, []);
 
-  async function runTask(firstStage, operation) {
-    if (runningTask.current !== null) {
-      return;
-    }
-    const controller = new AbortController();
-    const onProgress = progress => setState({ progress });
-    runningTask.current = { controller };
-    onProgress({ stage: firstStage, fraction: 0 });
-    const resultCode = await operation({
-      signal: controller.signal,
-      onProgress,
-    });
-    runningTask.current = null;
-    setState({ resultCode });
-  }
-
-  function confirmRestore(backupToConfirm) {
-    setState({ backupToConfirm });
-    return new Promise(resolve => {
-      const task = runningTask.current;
-      task.resolveConfirmation = resolve;
-      task.controller.signal.addEventListener('abort', () => resolve(false));
+  /** `operation(task)` resolves the next state. */
+  function startTask(stage, operation) {
+    runTask(stage, async () => {
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      const onProgress = progress => setState({ progress });
+      onProgress({ stage, fraction: 0 });
+      setState(await operation({ signal, onProgress }));
     });
   }
 
-  function startExport(includesLog) {
-    runTask('exporting', task => backup.exportBackup({ includesLog, ...task }));
+  function exportBackup(includesLog) {
+    startTask('exporting', async task => ({
+      resultCode: await backup.exportBackup({ includesLog, ...task }),
+    }));
   }
 
-  function startImport() {
-    runTask('picking', task =>
-      backup.importBackup({ confirmRestore, ...task }),
-    );
+  function pickBackup() {
+    startTask('picking', backup.pickBackup);
   }
 
-  return { ...state, startExport, startImport, acceptRestore, cancelTask };
+  function confirmRestore() {
+    startTask('restoring', async task => ({
+      resultCode: await backup.restoreBackup(state.backupFile, task),
+    }));
+  }
+
+  function declineRestore() {
+    runTask('declining', async () => {
+      setState({ resultCode: 'cancelled' });
+      await backup.releaseBackup(state.backupFile);
+    });
+  }
+
+  return {
+    ...state,
+    exportBackup,
+    pickBackup,
+    confirmRestore,
+    declineRestore,
+    cancelTask,
+  };
 }

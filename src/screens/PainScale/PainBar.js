@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
-import { PainFace } from '../../components/PainFace';
+import { PainFace } from './PainFace';
 import { TapTarget } from '../../components/speaker/TapTarget';
 import { Fill, Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
-import { PainFace } from '../../components/PainFace';
+import { PainFace } from './PainFace';
 import {
   FullScreenDisplay,
   getDisplayContentSize,

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import { ButtonRow, RowButton } from '../../components/ButtonRow';
 import { strings } from '../../i18n/strings';
-import { ButtonRow, RowButton } from './ButtonRow';
 
 export function CarerActions({ canSave, isSaving, onSave, onCancel }) {
   return (

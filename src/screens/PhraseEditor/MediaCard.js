@@ -12,11 +12,10 @@ export function MediaCard({
   isRemovable,
   removeLabel,
   onRemove,
-  testID,
   children,
 }) {
   return (
-    <Card $isPadded testID={testID}>
+    <Card $isPadded>
       <Column $gap={12}>
         <Row $gap={12}>
           {thumbnail}

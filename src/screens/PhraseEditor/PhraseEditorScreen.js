@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { CarerFrame } from '../../components/CarerFrame';
@@ -5,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { validateDraftText } from '../../domain/customPhrases';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { strings } from '../../i18n/strings';
 import { CategoryField } from './CategoryField';
 import { DiscardDialog } from './DiscardDialog';
@@ -26,6 +28,7 @@ export function PhraseEditorScreen({ navigation, route }) {
   // The speaker opens the editor from the Spelling Board. A system picker
   // would take them out of the app, with no way to call for help.
   const isOpenedBySpeaker = spelledText !== undefined;
+  useKeepAwake(useIsFocused() && isOpenedBySpeaker);
 
   const { phraseLibrary } = useServices();
   const customPhrases = useAppState(state => state.document.customPhrases);

@@ -2,11 +2,11 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { ButtonRow, RowButton } from '../../components/ButtonRow';
 import { InlineNotice } from '../../components/InlineNotice';
 import { PhrasePicture } from '../../components/PhrasePicture';
 import { SectionLabel } from '../../components/SectionLabel';
 import { strings } from '../../i18n/strings';
-import { ButtonRow, RowButton } from './ButtonRow';
 import { MediaCard } from './MediaCard';
 import { PictogramChooser } from './PictogramChooser';
 
@@ -37,7 +37,6 @@ export function PictureField({
     <>
       <SectionLabel>{labels.label}</SectionLabel>
       <MediaCard
-        testID="editor-picture"
         thumbnail={
           <PhrasePicture picture={picture} category={category} size={64} />
         }

@@ -23,7 +23,6 @@ export function VoiceField({
     <>
       <SectionLabel>{labels.label}</SectionLabel>
       <MediaCard
-        testID="editor-voice"
         thumbnail={<IconBadge Icon={recording ? Mic : Speech} size={48} />}
         title={recording ? labels.recording : labels.device}
         subtitle={

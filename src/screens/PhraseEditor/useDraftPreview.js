@@ -1,45 +1,15 @@
-import { useEffect, useState } from 'react';
-import { useServices } from '../../context/ServicesContext';
+import { useEffect } from 'react';
 import { countCharacters, MAX_TEXT_LENGTH } from '../../domain/limits';
 import { normalizePhraseText } from '../../domain/phraseText';
-import { usePlayMessage } from '../../hooks/usePlayMessage';
-import { strings } from '../../i18n/strings';
+import { useMessagePreview } from '../../hooks/useMessagePreview';
 
-const { speechNotices } = strings.speaker;
-
-/** Plays a draft as its tile would. `notice` explains wrong or missing sound. */
+/** Plays a draft as its tile would. */
 export function useDraftPreview({ textAr, recording }) {
   const text = normalizePhraseText(textAr);
-  const { speaker } = useServices();
-  const playMessage = usePlayMessage();
-  const [isPlaying, setIsPlaying] = useState(false);
-  const [notice, setNotice] = useState(null);
+  const { isPlaying, notice, startPreview, resetPreview } = useMessagePreview();
 
   // A replaced recording, or a closed editor, must not keep playing.
-  useEffect(
-    () => () => {
-      speaker.stop();
-      setNotice(null);
-    },
-    [speaker, recording],
-  );
-
-  async function startPreview() {
-    setNotice(null);
-    setIsPlaying(true);
-    const { status, errorCode, engine } = await playMessage({
-      text,
-      recording,
-    });
-    setIsPlaying(false);
-    if (status === 'failed') {
-      setNotice(speechNotices[errorCode]);
-    } else if (recording && engine === 'voice') {
-      setNotice(strings.phraseEditor.voice.fallbackNotice);
-    } else if (status === 'completed' && (await speaker.isVolumeLow())) {
-      setNotice(speechNotices.low_volume);
-    }
-  }
+  useEffect(() => resetPreview, [resetPreview, recording]);
 
   const isTextValid = text !== '' && countCharacters(text) <= MAX_TEXT_LENGTH;
 
@@ -47,6 +17,8 @@ export function useDraftPreview({ textAr, recording }) {
     canPlay: isTextValid || recording !== null,
     isPlaying,
     notice,
-    togglePreview: isPlaying ? speaker.stop : startPreview,
+    togglePreview: isPlaying
+      ? resetPreview
+      : () => startPreview({ text, recording }),
   };
 }

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,15 +13,34 @@ import { Column } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { isPhraseLimitReached } from '../../domain/customPhrases';
+import { useDebounceInterval } from '../../hooks/useDebounceInterval';
 import { strings } from '../../i18n/strings';
 import { PhraseListSummary } from './PhraseListSummary';
 import { PhraseRow } from './PhraseRow';
 
 const { list: labels, deletion, errors } = strings.phraseEditor;
 
+/** Returns a function that tells whether the editor has only just closed. */
+function useRefocusDebounce() {
+  const { startInterval, isWithinInterval } = useDebounceInterval();
+  const wasFocusedRef = useRef(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (wasFocusedRef.current) {
+        startInterval();
+      }
+      wasFocusedRef.current = true;
+    }, [startInterval]),
+  );
+
+  return isWithinInterval;
+}
+
 export function PhraseListScreen({ navigation }) {
   const { phraseLibrary } = useServices();
   const contentStyle = useCarerContentStyle();
+  const isRepeatedTap = useRefocusDebounce();
   const listRef = useRef(null);
   const phrases = useAppState(state => state.document.customPhrases);
   const newestFirstPhrases = useMemo(() => [...phrases].reverse(), [phrases]);
@@ -37,6 +57,10 @@ export function PhraseListScreen({ navigation }) {
   );
 
   function addPhrase() {
+    // Add has the position of the editor's Save and Cancel.
+    if (isRepeatedTap()) {
+      return;
+    }
     // The new phrase becomes the first row, which must be in view on return.
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     openEditor(null);

@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { Button } from '../../components/Button';
+import { ButtonRow, RowButton } from '../../components/ButtonRow';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Column } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
@@ -23,14 +23,9 @@ const NOTICES = {
   },
 };
 
-const Buttons = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  gap: 8px;
-`;
-
-const ActionButton = styled(Button)`
-  flex-grow: 1;
+// Narrower than RowButton, so that both share a line on a small phone.
+const ActionButton = styled(RowButton)`
+  min-width: 0;
   padding: 4px 8px;
 `;
 
@@ -58,7 +53,7 @@ export function ReportActions() {
   return (
     <Column $gap={12}>
       {notice && <InlineNotice {...notice} />}
-      <Buttons>
+      <ButtonRow>
         <ActionButton
           Icon={Share2}
           {...getButtonProps('share', report.sharePdf)}
@@ -68,7 +63,7 @@ export function ReportActions() {
           variant="tonal"
           {...getButtonProps('print', report.printPage)}
         />
-      </Buttons>
+      </ButtonRow>
     </Column>
   );
 }

@@ -18,12 +18,7 @@ export function ReportScreen() {
   );
 
   return (
-    <CarerFrame
-      testID="report-screen"
-      title={ar.title}
-      titleEn={en.title}
-      footer={<ReportActions />}
-    >
+    <CarerFrame title={ar.title} titleEn={en.title} footer={<ReportActions />}>
       <InlineNotice Icon={ShieldCheck} text={ar.privacy} textEn={en.privacy} />
       {content.entryCount === 0 && (
         <InlineNotice tone="warning" text={ar.emptyLog} textEn={en.emptyLog} />

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 
-import { BackupResultNotice } from '../../components/BackupResultNotice';
+import { OperationResultNotice } from '../../components/OperationResultNotice';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
@@ -14,9 +14,12 @@ const NoticeArea = styled.View`
 `;
 
 export function EraseEverythingRow() {
-  const { backup } = useServices();
+  const { dataMaintenance } = useServices();
   const [resultCode, setResultCode] = useState(null);
-  const erase = useConfirmedOperation(backup.eraseEverything, setResultCode);
+  const erase = useConfirmedOperation(
+    dataMaintenance.eraseEverything,
+    setResultCode,
+  );
   const labels = strings.storage.erase;
 
   return (
@@ -24,7 +27,7 @@ export function EraseEverythingRow() {
       {/* The row ends the screen, so a notice below it would be out of view. */}
       {resultCode && (
         <NoticeArea>
-          <BackupResultNotice resultCode={resultCode} />
+          <OperationResultNotice resultCode={resultCode} />
         </NoticeArea>
       )}
       <ListRow

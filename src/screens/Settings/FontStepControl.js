@@ -5,13 +5,12 @@ import { ListRow } from '../../components/ListRow';
 import { TileFace } from '../../components/TileFace';
 import { useAppActions } from '../../context/useAppActions';
 import { useSetting } from '../../context/useAppState';
-import { getFontStepSizes } from '../../domain/layout/sizes';
+import { FONT_STEPS, getFontStepSizes } from '../../domain/layout/sizes';
 import { TILE_SAMPLE } from '../../domain/samplePhrases';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';
 import { StepSlider } from './StepSlider';
 
-const STEP_COUNT = 5;
 // One size at every step, so the tile does not move the slider during a drag.
 const TILE_SHAPE = { width: 280, height: 80, isRow: true, lineCount: 1 };
 
@@ -31,7 +30,7 @@ export function FontStepControl() {
   const fontStep = useSetting('fontStep');
   const { updateSettings } = useAppActions();
   const { title, formatValue } = strings.settings.fontStep;
-  const valueText = formatValue(fontStep, STEP_COUNT);
+  const valueText = formatValue(fontStep, FONT_STEPS.length);
   const { tileFontSize } = getFontStepSizes(fontStep);
 
   return (
@@ -59,7 +58,7 @@ export function FontStepControl() {
           label={title}
           value={fontStep}
           valueText={valueText}
-          stepCount={STEP_COUNT}
+          stepCount={FONT_STEPS.length}
           onChange={step => updateSettings({ fontStep: step })}
         />
       </Body>

@@ -1,15 +1,16 @@
 import styled from 'styled-components/native';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { ChipGroup } from '../../components/ChipGroup';
 import { useAppActions } from '../../context/useAppActions';
 import { useSetting } from '../../context/useAppState';
+import { SETTING_VALUES } from '../../domain/documentSchema';
 import { strings } from '../../i18n/strings';
 
 const Container = styled.View`
   padding: 0 16px 16px;
 `;
 
-/** Selects one of `values` for the setting `name`, then calls `onSelect`. */
-export function SettingSegments({ name, values, onSelect }) {
+/** Selects a value for the setting `name`, then calls `onSelect`. */
+export function SettingSegments({ name, onSelect }) {
   const selectedValue = useSetting(name);
   const { updateSettings } = useAppActions();
   const labels = strings.settings[name];
@@ -21,9 +22,13 @@ export function SettingSegments({ name, values, onSelect }) {
 
   return (
     <Container>
-      <SegmentedControl
+      <ChipGroup
+        layout="equal"
         label={labels.title}
-        options={values.map(value => ({ value, label: labels[value] }))}
+        options={SETTING_VALUES[name].map(value => ({
+          value,
+          label: labels[value],
+        }))}
         value={selectedValue}
         onChange={selectValue}
       />

@@ -22,9 +22,6 @@ import { SnapshotRestoreCard } from './SnapshotRestoreCard';
 import { SoundCard } from './SoundCard';
 import { UsageLogRow } from './UsageLogRow';
 
-// In right-to-left order, so each option lies on the side that it names.
-const HAND_SIDES = ['right', 'left'];
-
 export function SettingsScreen({ navigation }) {
   const phraseCount = useAppState(state => state.document.customPhrases.length);
   const isOneHanded = useSetting('oneHanded');
@@ -63,7 +60,7 @@ export function SettingsScreen({ navigation }) {
       <SectionLabel>{labels.sections.access}</SectionLabel>
       <Card>
         <SettingSwitch name="oneHanded" Icon={Hand} />
-        {isOneHanded && <SettingSegments name="handSide" values={HAND_SIDES} />}
+        {isOneHanded && <SettingSegments name="handSide" />}
         <Divider />
         <SettingSwitch name="yesNoOnly" Icon={CheckCheck} />
         <Divider />

@@ -1,26 +1,43 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { ActionCard } from '../../components/ActionCard';
-import { BackupResultNotice } from '../../components/BackupResultNotice';
+import { OperationResultNotice } from '../../components/OperationResultNotice';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Fill, Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
+import { hasRecoverableLossNotice } from '../../domain/recovery';
 import { strings } from '../../i18n/strings';
 import { useConfirmedOperation } from './useConfirmedOperation';
 
 /** Offers the settings and phrases that survived a loss; otherwise absent. */
 export function SnapshotRestoreCard() {
-  const { backup } = useServices();
+  const { dataMaintenance, documentStore } = useServices();
   const snapshot = useAppState(state => state.recoverableSnapshot);
+  const hasLossNotice = useAppState(hasRecoverableLossNotice);
   const [resultCode, setResultCode] = useState(null);
-  const restore = useConfirmedOperation(backup.restoreSnapshot, setResultCode);
-  const discard = useConfirmedOperation(backup.discardSnapshot, setResultCode);
+  const restore = useConfirmedOperation(
+    dataMaintenance.restoreSnapshot,
+    setResultCode,
+  );
+  const discard = useConfirmedOperation(
+    dataMaintenance.discardSnapshot,
+    setResultCode,
+  );
   const labels = strings.storage.snapshot;
-  const notice = resultCode && <BackupResultNotice resultCode={resultCode} />;
+  const notice = resultCode && (
+    <OperationResultNotice resultCode={resultCode} />
+  );
+
+  // The loss notice points to this card, and would cover it.
+  useEffect(() => {
+    if (hasLossNotice) {
+      documentStore.dismissNotice();
+    }
+  }, [hasLossNotice, documentStore]);
 
   if (snapshot === null) {
     return notice;

@@ -2,15 +2,15 @@ import History from 'lucide-react-native/icons/history';
 import { useMemo } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useAppState, useSetting } from '../../context/useAppState';
-import { groupLogByDay } from '../../domain/logSections';
+import { countEntriesOnDay } from '../../domain/logSections';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { strings } from '../../i18n/strings';
 
 export function UsageLogRow({ onPress }) {
   const log = useAppState(state => state.document.log);
   const isLogEnabled = useSetting('logEnabled');
-  const days = useMemo(() => groupLogByDay(log), [log]);
-  const todayStart = new Date().setHours(0, 0, 0, 0);
-  const today = days.find(day => day.dayStart === todayStart);
+  const now = useCurrentTime();
+  const todayCount = useMemo(() => countEntriesOnDay(log, now), [log, now]);
   const labels = strings.settings.usageLog;
 
   return (
@@ -20,9 +20,7 @@ export function UsageLogRow({ onPress }) {
       title={strings.usageLog.ar.title}
       titleEn={strings.usageLog.en.title}
       subtitle={
-        isLogEnabled
-          ? labels.formatTodayCount(today?.data.length ?? 0)
-          : labels.disabled
+        isLogEnabled ? labels.formatTodayCount(todayCount) : labels.disabled
       }
       onPress={onPress}
     />

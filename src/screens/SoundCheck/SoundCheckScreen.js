@@ -17,7 +17,7 @@ export function SoundCheckScreen() {
   const voiceCheck = usePlaybackCheck({ text: voice.sampleText }, 'voice');
 
   return (
-    <CarerFrame title={title} testID="sound-check-screen">
+    <CarerFrame title={title}>
       <CheckCard
         testID="sound-check-volume"
         Icon={Volume2}

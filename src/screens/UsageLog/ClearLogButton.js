@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
 import { EnglishLine } from '../../components/EnglishLine';
 import { Touchable } from '../../components/Touchable';
-import { useServices } from '../../context/ServicesContext';
 import { useAppActions } from '../../context/useAppActions';
 import { strings } from '../../i18n/strings';
 import { MIN_CARER_TARGET_SIZE } from '../../theme/theme';
@@ -21,13 +20,11 @@ const Target = styled(Touchable)`
 /** Its text size is fixed, so that the title beside it keeps one line on a small phone. */
 export function ClearLogButton() {
   const { clearLog } = useAppActions();
-  const { report } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmClear() {
     setIsConfirming(false);
     clearLog();
-    report.deleteCachedReports();
   }
 
   return (

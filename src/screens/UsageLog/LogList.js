@@ -1,19 +1,21 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { Button } from '../../components/Button';
 import { useCarerContentStyle } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Flex';
+import { useAppActions } from '../../context/useAppActions';
 import { filterLog, groupLogByDay } from '../../domain/logSections';
 import { selectPainReadings } from '../../domain/painReadings';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDebounceInterval } from '../../hooks/useDebounceInterval';
 import { strings } from '../../i18n/strings';
 import { DayHeading } from './DayHeading';
 import { FilterChips } from './FilterChips';
 import { LogRow } from './LogRow';
 import { PainChartCard } from './PainChartCard';
-import { RecordingOffNotice } from './RecordingOffNotice';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { LogDisabledNotice } from './LogDisabledNotice';
 
 const { ar, en } = strings.usageLog;
 
@@ -22,19 +24,26 @@ const FILTERS_WITH_CHART = ['all', 'pain'];
 // The first render holds only the cells that fill a phone's screen.
 const INITIAL_CELL_COUNTS = { withChart: 4, withoutChart: 8 };
 
-function renderRow({ item, index, section }) {
-  return (
-    <LogRow
-      entry={item}
-      isFirst={index === 0}
-      isLast={index === section.data.length - 1}
-    />
+/** One interval for the whole list, because the next row moves under the finger. */
+function useDebouncedDeletion() {
+  const { deleteLogEntry } = useAppActions();
+  const { startInterval, isWithinInterval } = useDebounceInterval();
+
+  return useCallback(
+    id => {
+      if (!isWithinInterval()) {
+        startInterval();
+        deleteLogEntry(id);
+      }
+    },
+    [deleteLogEntry, startInterval, isWithinInterval],
   );
 }
 
 export function LogList({ log }) {
   const [filter, setFilter] = useState('all');
   const now = useCurrentTime();
+  const deleteEntry = useDebouncedDeletion();
   const contentStyle = useCarerContentStyle();
   const sections = useMemo(
     () => groupLogByDay(filterLog(log, filter)),
@@ -46,15 +55,21 @@ export function LogList({ log }) {
 
   return (
     <SectionList
-      testID="log-list"
       sections={sections}
-      renderItem={renderRow}
+      renderItem={({ item, index, section }) => (
+        <LogRow
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === section.data.length - 1}
+          onDelete={deleteEntry}
+        />
+      )}
       renderSectionHeader={({ section }) => (
         <DayHeading dayStart={section.dayStart} now={now} />
       )}
       ListHeaderComponent={
         <Column $gap={12}>
-          <RecordingOffNotice />
+          <LogDisabledNotice />
           <FilterChips filter={filter} onChange={setFilter} />
           {hasChart && <PainChartCard painReadings={painReadings} now={now} />}
         </Column>

@@ -11,8 +11,6 @@ import { EnglishLine } from '../../components/EnglishLine';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { Fill, Row } from '../../components/Flex';
-import { useServices } from '../../context/ServicesContext';
-import { useAppActions } from '../../context/useAppActions';
 import { getEntryType } from '../../domain/logSections';
 import { findEnglishText } from '../../domain/phraseCatalog';
 import { strings } from '../../i18n/strings';
@@ -53,16 +51,14 @@ const Details = styled(Row)`
   column-gap: 12px;
 `;
 
-export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
-  const { deleteLogEntry } = useAppActions();
-  const { report } = useServices();
+export const LogRow = memo(function LogRow({
+  entry,
+  isFirst,
+  isLast,
+  onDelete,
+}) {
   const date = new Date(entry.spokenAt);
   const entryType = getEntryType(entry);
-
-  function deleteEntry() {
-    deleteLogEntry(entry.id);
-    report.deleteCachedReports();
-  }
 
   return (
     <Container testID="log-entry" $isFirst={isFirst} $isLast={isLast}>
@@ -86,7 +82,7 @@ export const LogRow = memo(function LogRow({ entry, isFirst, isLast }) {
         testID="log-delete"
         Icon={Trash}
         label={ar.formatDeleteLabel(entry.text, date)}
-        onPress={deleteEntry}
+        onPress={() => onDelete(entry.id)}
       />
     </Container>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { EnglishLine } from '../../components/EnglishLine';
 import { Fill, Row } from '../../components/Flex';
 import { PAIN_RANGES } from '../../domain/painReadings';
@@ -11,6 +11,12 @@ import { PainChart, PLOT_HEIGHT } from './PainChart';
 
 const ar = strings.usageLog.ar.chart;
 const en = strings.usageLog.en.chart;
+
+const RANGE_OPTIONS = PAIN_RANGES.map(range => ({
+  value: range,
+  label: ar.ranges[range],
+  labelEn: en.ranges[range],
+}));
 
 const Container = styled(Card)`
   gap: 8px;
@@ -41,21 +47,13 @@ export function PainChartCard({ painReadings, now }) {
           </AppText>
           <EnglishLine>{en.title}</EnglishLine>
         </Title>
-        <Row
-          $gap={4}
-          accessibilityRole="radiogroup"
-          accessibilityLabel={ar.rangeGroup}
-        >
-          {PAIN_RANGES.map(option => (
-            <Chip
-              key={option}
-              label={ar.ranges[option]}
-              labelEn={en.ranges[option]}
-              isSelected={option === range}
-              onPress={() => setRange(option)}
-            />
-          ))}
-        </Row>
+        <ChipGroup
+          layout="inline"
+          label={ar.rangeGroup}
+          options={RANGE_OPTIONS}
+          value={range}
+          onChange={setRange}
+        />
       </Row>
       {readings.length > 0 ? (
         <PainChart readings={readings} range={range} now={now} />

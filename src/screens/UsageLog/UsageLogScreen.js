@@ -8,7 +8,7 @@ import { useAppState } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';
 import { ClearLogButton } from './ClearLogButton';
 import { LogList } from './LogList';
-import { RecordingOffNotice } from './RecordingOffNotice';
+import { LogDisabledNotice } from './LogDisabledNotice';
 
 const { ar, en } = strings.usageLog;
 
@@ -38,7 +38,7 @@ export function UsageLogScreen({ navigation }) {
     >
       {isEmpty ? (
         <>
-          <RecordingOffNotice />
+          <LogDisabledNotice />
           <EmptyState
             Icon={History}
             title={ar.emptyTitle}

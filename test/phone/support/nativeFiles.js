@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
+import { openSync } from 'fontkit';
 import { resolveProjectPath, runNode } from '../../../scripts/phone/project';
 
 const REPEATED_ELEMENTS = [
@@ -37,16 +38,11 @@ export function findNamedValue(elements, name) {
   return elements.find(element => element.name === name)?.['#text'];
 }
 
-// plist and fontkit are ES modules, which Node can require and Jest cannot.
-async function evaluateInNode(expression) {
+// plist is an ES module that Jest does not transform, so Node parses the file.
+export async function readPlist(filePath) {
+  const expression = `require('plist').parse(${JSON.stringify(readText(filePath))})`;
   return JSON.parse(
     await runNode(['--print', `JSON.stringify(${expression})`]),
-  );
-}
-
-export function readPlist(filePath) {
-  return evaluateInNode(
-    `require('plist').parse(${JSON.stringify(readText(filePath))})`,
   );
 }
 
@@ -55,7 +51,5 @@ export function readInfoPlist() {
 }
 
 export function readPostScriptName(fontPath) {
-  return evaluateInNode(
-    `require('fontkit').openSync(${JSON.stringify(fontPath)}).postscriptName`,
-  );
+  return openSync(resolveProjectPath(fontPath)).postscriptName;
 }

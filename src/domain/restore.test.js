@@ -1,0 +1,64 @@
+import {
+  createCustomPhrase,
+  createDocument,
+} from '../../test/fixtures/documents';
+import { applySnapshot } from './restore';
+
+const RECORDING = { fileName: 'voice0001.m4a', byteCount: 9, durationMs: 900 };
+const PHOTO = { type: 'photo', fileName: 'photo0001.jpg', byteCount: 9 };
+const PICTOGRAM = { type: 'pictogram', icon: 'tea' };
+
+const createTeaPhrase = (id, fields) =>
+  createCustomPhrase(id, { textAr: 'أريد شاي', ...fields });
+
+function restorePhrases(currentPhrases, lostPhrases) {
+  return applySnapshot(
+    createDocument({ customPhrases: currentPhrases }),
+    createDocument({ customPhrases: lostPhrases }),
+  ).customPhrases;
+}
+
+describe('a lost phrase that the carer typed again', () => {
+  test('is not added a second time', () => {
+    const retypedPhrase = createTeaPhrase('retyped');
+
+    expect(restorePhrases([retypedPhrase], [createTeaPhrase('lost')])).toEqual([
+      retypedPhrase,
+    ]);
+  });
+
+  test('gets its recording back beside its new photo', () => {
+    const phrases = restorePhrases(
+      [createTeaPhrase('retyped', { picture: PHOTO })],
+      [createTeaPhrase('lost', { recording: RECORDING })],
+    );
+
+    expect(phrases).toMatchObject([{ picture: PHOTO, recording: RECORDING }]);
+  });
+
+  test('gets its photo back instead of a pictogram', () => {
+    const phrases = restorePhrases(
+      [createTeaPhrase('retyped', { picture: PICTOGRAM })],
+      [createTeaPhrase('lost', { picture: PHOTO })],
+    );
+
+    expect(phrases).toMatchObject([{ picture: PHOTO }]);
+  });
+
+  test('keeps the newer of two recordings', () => {
+    const recording = { ...RECORDING, fileName: 'voice0002.m4a' };
+
+    const phrases = restorePhrases(
+      [createTeaPhrase('retyped', { recording })],
+      [createTeaPhrase('lost', { recording: RECORDING })],
+    );
+
+    expect(phrases).toMatchObject([{ recording }]);
+  });
+
+  test('is restored once after both copies were lost', () => {
+    const lostPhrases = [createTeaPhrase('lost'), createTeaPhrase('retyped')];
+
+    expect(restorePhrases([], lostPhrases)).toHaveLength(1);
+  });
+});

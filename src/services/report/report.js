@@ -1,0 +1,62 @@
+import { createReportContent } from '../../domain/reportContent';
+import { fonts } from '../../theme/theme';
+import { renderPage } from './page';
+
+// One name for every report: on Android each share then replaces the last copy.
+const PDF_FILE_NAME = 'nabra-handover-report.pdf';
+
+/**
+ * `printPage` and `sharePdf` never reject. They resolve 'completed', 'failed'
+ * or, where the platform reports it, 'cancelled'.
+ */
+export function createReport({
+  documentStore,
+  printing,
+  sharing,
+  temporaryFiles,
+}) {
+  async function createHtml() {
+    const [regular, bold] = await Promise.all([
+      printing.readFontBase64(`${fonts.regular}.ttf`),
+      printing.readFontBase64(`${fonts.bold}.ttf`),
+    ]);
+    const { document } = documentStore.getState();
+    return renderPage(createReportContent(document, Date.now()), {
+      regular,
+      bold,
+    });
+  }
+
+  async function printPage() {
+    try {
+      const { isCancelled } = await printing.printHtml(await createHtml());
+      return isCancelled ? 'cancelled' : 'completed';
+    } catch {
+      return 'failed';
+    }
+  }
+
+  async function shareAndDeletePdf(uri) {
+    try {
+      await sharing.shareFile({
+        uri,
+        fileName: PDF_FILE_NAME,
+        mimeType: 'application/pdf',
+      });
+    } finally {
+      // The receiving app reads the sharing adapter's own copy, not `uri`.
+      await temporaryFiles.deleteFile(uri);
+    }
+  }
+
+  async function sharePdf() {
+    try {
+      await shareAndDeletePdf(await printing.createPdf(await createHtml()));
+      return 'completed';
+    } catch {
+      return 'failed';
+    }
+  }
+
+  return { printPage, sharePdf };
+}

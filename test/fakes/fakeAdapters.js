@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeKeepAwake } from './fakeKeepAwake';
+import { createFakePickers } from './fakePickers';
+import { createFakePrinting } from './fakePrinting';
+import { createFakeSharing } from './fakeSharing';
+import { createFakeSpeaker } from './fakeSpeaker';
+import { createFakeStorage } from './fakeStorage';
+import { createFakeVibration } from './fakeVibration';
+
+/** Every adapter of App, plus `fakeSpeaker`, which controls the two audio fakes. */
+export function createFakeAdapters({
+  storage = createFakeStorage(),
+  files = createFakeFiles(),
+  GradientView = View,
+} = {}) {
+  const fakeSpeaker = createFakeSpeaker();
+  return {
+    audioPlayer: fakeSpeaker.audioPlayer,
+    deviceSpeech: fakeSpeaker.deviceSpeech,
+    fakeSpeaker,
+    files,
+    GradientView,
+    keepAwake: createFakeKeepAwake(),
+    pickers: createFakePickers(),
+    printing: createFakePrinting(files),
+    sharing: createFakeSharing(files),
+    storage,
+    vibration: createFakeVibration(),
+  };
+}
