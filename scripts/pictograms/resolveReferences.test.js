@@ -1,5 +1,9 @@
-const { resolveReferences } = require('./resolveReferences');
+const { requireInNode } = require('../../test/support/requireInNode');
 const { createSvgDocument } = require('./svgDocument');
+
+const { resolveReferences } = requireInNode(
+  require.resolve('./resolveReferences'),
+);
 
 function resolveIds(...ids) {
   const content = ids.map(id => `<use href="#${id}"/>`).join('');

@@ -4,9 +4,12 @@ import glyphWidths from '../data/glyphWidths.json';
 // corrected afterwards moves under the speaker's finger. These functions
 // estimate bold text from the font's own advance widths instead.
 
-const LINE_HEIGHT_RATIO = 1.5;
-// Covers kerning and per-glyph rounding.
+export const LINE_HEIGHT_RATIO = 1.5;
+// Covers per-glyph rounding, and kerning other than KERNED_PAIRS.
 const SAFETY_FACTOR = 1.03;
+// The pairs that the font moves furthest apart, as in «أريد» and «أكل».
+const KERNED_PAIRS = /[رز]ي|[اأإآ]ك/g;
+const KERNING_WIDTH = 120;
 const EMOJI_WIDTH = 1250;
 const FORM_INDEXES = { isolated: 0, final: 1, initial: 2, medial: 3 };
 const DIACRITICS = /[\u064b-\u065f\u0670]/g;
@@ -29,8 +32,9 @@ export function getLineHeight(fontSize) {
 }
 
 export function measureTextWidth(text, fontSize) {
-  const characters = [...text.replace(DIACRITICS, '')];
-  let width = 0;
+  const baseText = text.replace(DIACRITICS, '');
+  const characters = [...baseText];
+  let width = (baseText.match(KERNED_PAIRS)?.length ?? 0) * KERNING_WIDTH;
   characters.forEach((character, index) => {
     const formIndex = getFormIndex(
       areJoined(characters[index - 1], character),

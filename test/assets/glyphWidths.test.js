@@ -1,6 +1,8 @@
-import { openSync } from 'fontkit';
 import { BUNDLED_MESSAGES } from '../../src/domain/phraseCatalog';
 import { measureTextWidth } from '../../src/domain/textMetrics';
+import { requireInNode } from '../support/requireInNode';
+
+const { openSync } = requireInNode('fontkit');
 
 const font = openSync('src/assets/fonts/IBMPlexSansArabic-Bold.ttf');
 const ratios = BUNDLED_MESSAGES.map(

@@ -29,8 +29,8 @@ describe.each(Object.values(fonts))('fontFamily %s', fontFamily => {
     expect(readPostScriptName(fontPath)).toBe(fontFamily);
   });
 
-  test('is registered in Info.plist', async () => {
-    const { UIAppFonts } = await readInfoPlist();
+  test('is registered in Info.plist', () => {
+    const { UIAppFonts } = readInfoPlist();
 
     expect(UIAppFonts).toContain(fileName);
   });

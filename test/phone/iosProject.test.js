@@ -19,8 +19,8 @@ function isMissing(filePath) {
   return !fs.existsSync(resolveProjectPath(filePath));
 }
 
-beforeAll(async () => {
-  infoPlist = await readInfoPlist();
+beforeAll(() => {
+  infoPlist = readInfoPlist();
 });
 
 test('every XML file is well formed', () => {

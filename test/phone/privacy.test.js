@@ -130,8 +130,8 @@ describe('the expo-speech patch', () => {
 describe('iOS', () => {
   let infoPlist;
 
-  beforeAll(async () => {
-    infoPlist = await readInfoPlist();
+  beforeAll(() => {
+    infoPlist = readInfoPlist();
   });
 
   test('excludes from backup the directory that the files adapter uses', () => {
@@ -160,12 +160,12 @@ describe('iOS', () => {
     });
   });
 
-  test('ships a privacy manifest that declares no tracking and no collected data', async () => {
+  test('ships a privacy manifest that declares no tracking and no collected data', () => {
     const manifestPath = listBuildPhaseFiles('Resources').find(filePath =>
       filePath.endsWith('PrivacyInfo.xcprivacy'),
     );
 
-    expect(await readPlist(manifestPath)).toMatchObject({
+    expect(readPlist(manifestPath)).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });

@@ -1,7 +1,10 @@
 import fs from 'node:fs';
 import { XMLParser } from 'fast-xml-parser';
-import { openSync } from 'fontkit';
-import { resolveProjectPath, runNode } from '../../../scripts/phone/project';
+import { resolveProjectPath } from '../../../scripts/phone/project';
+import { requireInNode } from '../../support/requireInNode';
+
+const fontkit = requireInNode('fontkit');
+const plist = requireInNode('plist');
 
 const REPEATED_ELEMENTS = [
   'uses-permission',
@@ -38,12 +41,8 @@ export function findNamedValue(elements, name) {
   return elements.find(element => element.name === name)?.['#text'];
 }
 
-// plist is an ES module that Jest does not transform, so Node parses the file.
-export async function readPlist(filePath) {
-  const expression = `require('plist').parse(${JSON.stringify(readText(filePath))})`;
-  return JSON.parse(
-    await runNode(['--print', `JSON.stringify(${expression})`]),
-  );
+export function readPlist(filePath) {
+  return plist.parse(readText(filePath));
 }
 
 export function readInfoPlist() {
@@ -51,5 +50,5 @@ export function readInfoPlist() {
 }
 
 export function readPostScriptName(fontPath) {
-  return openSync(resolveProjectPath(fontPath)).postscriptName;
+  return fontkit.openSync(resolveProjectPath(fontPath)).postscriptName;
 }
