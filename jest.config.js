@@ -42,10 +42,6 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      // fontkit and its dependencies ship only ES modules.
-      transformIgnorePatterns: [
-        '/node_modules/(?!fontkit|brotli|dfa|restructure|unicode-(trie|properties))',
-      ],
       testMatch: [
         '<rootDir>/scripts/**/*.test.js',
         '<rootDir>/test/assets/**/*.test.js',

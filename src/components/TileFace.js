@@ -3,7 +3,7 @@ import {
   computeTileFace,
   ROW_TILE_PADDING,
   TILE_PADDING,
-} from '../domain/layout/tileLayout';
+} from '../domain/layout/tileFace';
 import { AppText } from './AppText';
 import { PhrasePicture } from './PhrasePicture';
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The content of a tile that centres it inside a 1 dp border. See tileLayout for `shape`. */
+/** The content of a tile that centres it inside a 1 dp border. See tileFace for `shape`. */
 export function TileFace({ label, picture, category, shape }) {
   const { pictureSize, lineCount, labelHeight } = computeTileFace(label, shape);
   const image = (

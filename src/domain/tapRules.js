@@ -4,7 +4,8 @@
 
 export const DEBOUNCE_INTERVAL_MS = 400;
 const RELEASE_TOLERANCE = 40;
-const POSITION_TOLERANCE = 20;
+// A tremor can land this far away, on a neighbour: Yes must not turn into No.
+const BOUNCE_RADIUS = 30;
 // Longer contact is a resting hand, and lifting it must not speak.
 const MAX_PRESS_DURATION_MS = 10000;
 
@@ -21,11 +22,17 @@ export function isReleasedOnTarget(releasePoint, bounds) {
   return isWithinBounds(releasePoint, bounds, RELEASE_TOLERANCE);
 }
 
-function isSamePosition(tap, earlierTap) {
+function isSamePosition({ point }, earlierTap) {
+  if (point === null || earlierTap.point === null) {
+    return false;
+  }
+  const distance = Math.hypot(
+    point.x - earlierTap.point.x,
+    point.y - earlierTap.point.y,
+  );
   return (
-    tap.point !== null &&
-    earlierTap.bounds !== null &&
-    isWithinBounds(tap.point, earlierTap.bounds, POSITION_TOLERANCE)
+    distance <= BOUNCE_RADIUS ||
+    (earlierTap.changesLayout && isWithinBounds(point, earlierTap.bounds, 0))
   );
 }
 
@@ -34,8 +41,7 @@ function isRepeatedTap(tap, earlierTap) {
     tap.startTime - earlierTap.startTime < DEBOUNCE_INTERVAL_MS ||
     tap.endTime - earlierTap.endTime < DEBOUNCE_INTERVAL_MS;
   const isSameTarget =
-    tap.targetId === earlierTap.targetId ||
-    (earlierTap.changesLayout && isSamePosition(tap, earlierTap));
+    tap.targetId === earlierTap.targetId || isSamePosition(tap, earlierTap);
   return isWithinInterval && isSameTarget;
 }
 

@@ -4,20 +4,23 @@ import { findSection } from '../components/speaker/sections';
 import { SpeakerFrame } from '../components/speaker/SpeakerFrame';
 import { SpellingStrip } from '../components/speaker/SpellingStrip';
 import { Toolbar } from '../components/speaker/Toolbar';
+import { OpenUrgentContext } from '../context/OpenUrgentContext';
+import { useServices } from '../context/ServicesContext';
 import { GAP } from '../domain/layout/sizes';
 import { useFrameLayout } from '../hooks/useFrameLayout';
 
 /** Connects the speaker frame to the focused route of the speaker stack. */
 export function SpeakerLayout({ state, navigation, children }) {
   const { fullWidth, readingHeight } = useFrameLayout();
+  const { captionStore } = useServices();
   const route = state.routes[state.index];
   const section = findSection(route.params?.sectionId);
   const isHome = route.name === 'Home';
 
-  const openSettings = useCallback(
-    () => navigation.navigate('Settings'),
-    [navigation],
-  );
+  const openSettings = useCallback(() => {
+    captionStore.clear();
+    navigation.navigate('Settings');
+  }, [captionStore, navigation]);
   const openUrgent = useCallback(
     () => navigation.navigate('Urgent'),
     [navigation],
@@ -38,18 +41,24 @@ export function SpeakerLayout({ state, navigation, children }) {
   };
 
   return (
-    <SpeakerFrame
-      section={section}
-      readingContent={readingContents[route.name]}
-      isReadingContentPinned={route.name === 'Spelling'}
-      toolbar={
-        section && (
-          <Toolbar isHome={isHome} onBack={goBack} onHelp={openUrgent} />
-        )
-      }
-      onOpenSettings={openSettings}
-    >
-      {children}
-    </SpeakerFrame>
+    <OpenUrgentContext value={openUrgent}>
+      <SpeakerFrame
+        section={section}
+        readingContent={readingContents[route.name]}
+        isReadingContentPinned={route.name === 'Spelling'}
+        toolbar={
+          section && (
+            <Toolbar
+              backButton={isHome ? 'home' : 'back'}
+              onBack={goBack}
+              onHelp={openUrgent}
+            />
+          )
+        }
+        onOpenSettings={openSettings}
+      >
+        {children}
+      </SpeakerFrame>
+    </OpenUrgentContext>
   );
 }

@@ -2,11 +2,12 @@ import { createStore } from 'zustand/vanilla';
 import { countCharacters, MAX_TEXT_LENGTH } from '../domain/limits';
 import { applySuggestion } from '../domain/wordPrediction/wordPredictor';
 
-const EMPTY_STATE = { text: '', clearedText: '', isLimitReached: false };
+const MAX_UNDO_COUNT = 5;
+const EMPTY_STATE = { text: '', clearedTexts: [], isLimitReached: false };
 
 /**
  * The Spelling Board's strip. It outlives the screen, but is never stored.
- * `clearedText` survives further typing, so Undo returns once that is deleted.
+ * `clearedTexts` survives further typing, so Undo returns once that is deleted.
  */
 export function createSpellingStore() {
   const store = createStore(() => EMPTY_STATE);
@@ -26,13 +27,19 @@ export function createSpellingStore() {
     appendSpace: () => editText(text => text && `${text.trimEnd()} `),
     acceptSuggestion: word => editText(text => applySuggestion(text, word)),
     deleteCharacter: () => editText(text => [...text].slice(0, -1).join('')),
-    clearText: () =>
-      store.setState(({ text }) => ({ ...EMPTY_STATE, clearedText: text })),
-    undoClear: () =>
-      store.setState(({ clearedText }) => ({
-        ...EMPTY_STATE,
-        text: clearedText,
-      })),
+    clearText() {
+      const { text, clearedTexts } = store.getState();
+      if (text !== '') {
+        store.setState({
+          ...EMPTY_STATE,
+          clearedTexts: [text, ...clearedTexts].slice(0, MAX_UNDO_COUNT),
+        });
+      }
+    },
+    undoClear() {
+      const [text, ...clearedTexts] = store.getState().clearedTexts;
+      store.setState({ text, clearedTexts });
+    },
     clearAll: () => store.setState(EMPTY_STATE),
   };
 }

@@ -64,6 +64,31 @@ test('Clear can be undone', async () => {
   expect(getStrip()).toHaveTextContent('شا');
 });
 
+test('Undo recovers a cleared word after a stray letter and a second Clear', async () => {
+  await renderSection('spell');
+
+  await pressButtons([
+    'ش',
+    'ا',
+    'مسح الكل',
+    'ب',
+    'مسح الكل',
+    'تراجع',
+    'حذف',
+    'تراجع',
+  ]);
+
+  expect(getStrip()).toHaveTextContent('شا');
+});
+
+test('the Save key shows that the text was saved', async () => {
+  await renderSection('spell');
+
+  await pressButtons(['ش', 'ا', 'ي', 'حفظ كعبارة', 'حفظ']);
+
+  expect(getButton('محفوظة')).toBeDisabled();
+});
+
 test('the strip survives leaving the board', async () => {
   await renderSection('spell');
 

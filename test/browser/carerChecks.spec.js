@@ -77,7 +77,7 @@ test('check 7: left-handed screens are one column at the lower left', async ({
   await expectLowerLeftColumn(/^pain-/);
   await tapControls(page, 'toolbar-back', 'page-next', 'home-spell');
   await expectLowerLeftColumn(/^group-/);
-  await tapControls(page, 'toolbar-back', 'page-next', 'home-yesno');
+  await tapControls(page, 'toolbar-back', 'home-yesno');
   await expectLowerLeftColumn(/^answer-/);
 });
 

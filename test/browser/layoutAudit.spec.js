@@ -79,6 +79,7 @@ function listSteps(spellingSteps) {
       `home-${id}`,
       REMAINING_PAGES,
       back,
+      back,
     ]),
     ['toolbar-help', 'phrase-ur_weakness', REMAINING_PAGES, back, back],
     ['home-pain', 'pain-10', 'display-close', back, back],

@@ -1,14 +1,14 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import X from 'lucide-react-native/icons/x';
+import { useContext } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
+import { OpenUrgentContext } from '../../context/OpenUrgentContext';
 import { useCaption } from '../../context/useCaption';
-import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
 import { AppModal } from '../AppModal';
 import { InlineNotice } from '../InlineNotice';
-import { SpeakerButton } from './SpeakerButton';
+import { Toolbar } from './Toolbar';
 
 const PADDING = 16;
 const MODAL_STYLE = { margin: 0 };
@@ -31,24 +31,22 @@ const NoticeOverlay = styled.View`
   end: 0;
 `;
 
-const CloseRow = styled.View`
-  flex-direction: row;
-`;
-
 export function getDisplayContentSize({
   fullWidth,
   windowSize,
   headerTop,
-  bottomPadding,
+  toolbarHeight,
 }) {
   return {
     width: fullWidth - 2 * PADDING,
-    height:
-      windowSize.height - headerTop - bottomPadding - BUTTON_SIZE - 2 * PADDING,
+    height: windowSize.height - headerTop - toolbarHeight - 2 * PADDING,
   };
 }
 
-/** Content for the listener to read, with a close button in the speaker's reach. */
+/**
+ * Content for the listener to read. The toolbar keeps its positions, with Close in
+ * place of Back, so a tap that lands just after the display ends says nothing wrong.
+ */
 export function FullScreenDisplay({
   backgroundColor,
   testID,
@@ -57,6 +55,12 @@ export function FullScreenDisplay({
 }) {
   const frame = useFrameLayout();
   const { noticeCode } = useCaption();
+  const openUrgent = useContext(OpenUrgentContext);
+
+  function closeAndOpenUrgent() {
+    onClose();
+    openUrgent();
+  }
 
   return (
     <AppModal style={MODAL_STYLE} hasBackdrop={false} onClose={onClose}>
@@ -65,7 +69,6 @@ export function FullScreenDisplay({
         style={{
           backgroundColor,
           paddingTop: frame.headerTop,
-          paddingBottom: frame.bottomPadding,
         }}
         testID={testID}
         onAccessibilityEscape={onClose}
@@ -88,16 +91,11 @@ export function FullScreenDisplay({
             </NoticeOverlay>
           )}
         </Content>
-        <CloseRow style={{ paddingStart: frame.contentStart }}>
-          <SpeakerButton
-            changesLayout
-            Icon={X}
-            label={strings.common.close}
-            width={frame.content.width}
-            testID="display-close"
-            onPress={onClose}
-          />
-        </CloseRow>
+        <Toolbar
+          backButton="close"
+          onBack={onClose}
+          onHelp={closeAndOpenUrgent}
+        />
       </Screen>
     </AppModal>
   );

@@ -12,6 +12,7 @@ import {
   NOTICE_ENGLISH_FONT_SIZE,
   NOTICE_FONT_SIZE,
   NOTICE_ICON_SIZE,
+  TRANSLATION_FONT_SIZE,
 } from '../../domain/layout/bannerLayout';
 import { isCaptionTruncated } from '../../domain/layout/captionLayout';
 import { GAP } from '../../domain/layout/sizes';
@@ -72,7 +73,7 @@ function Banner({ message, noticeCode }) {
   const { targetVariants } = useTheme();
   const { captionStore } = useServices();
   const notice = strings.speaker.speechNotices[noticeCode];
-  const { fontSize, height } = computeBannerLayout(frame, message.text, notice);
+  const { fontSize, height } = computeBannerLayout(frame, message, notice);
 
   useEffect(() => {
     if (notice) {
@@ -100,6 +101,14 @@ function Banner({ message, noticeCode }) {
           <AppText isBold align="center" size={fontSize}>
             {message.text}
           </AppText>
+          <EnglishLine
+            isBold
+            align="center"
+            color="onSurface"
+            size={TRANSLATION_FONT_SIZE}
+          >
+            {message.textEn}
+          </EnglishLine>
           {notice && <Notice noticeCode={noticeCode} />}
         </Content>
       </TapTarget>

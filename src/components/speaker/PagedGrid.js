@@ -17,7 +17,7 @@ export function PagedGrid({
   items,
   pageIndex,
   onPageChange,
-  formatPageLabel,
+  describeHiddenItems,
   renderItem,
 }) {
   return (
@@ -36,7 +36,7 @@ export function PagedGrid({
           grid={grid}
           pageIndex={clampPageIndex(grid, pageIndex)}
           onPageChange={onPageChange}
-          formatPageLabel={formatPageLabel}
+          describeHiddenItems={describeHiddenItems}
         />
       )}
     </Area>

@@ -9,8 +9,8 @@ import { SpeakerButton } from './SpeakerButton';
 
 const POSITION_WIDTH = 96;
 
-/** `formatPageLabel(pageIndex)` optionally names the content of a page on its button. */
-export function Pager({ grid, pageIndex, onPageChange, formatPageLabel }) {
+/** `describeHiddenItems(direction, targetIndex)` optionally gives a button `{ text, picture }`. */
+export function Pager({ grid, pageIndex, onPageChange, describeHiddenItems }) {
   const { paging } = strings.speaker;
   const buttonSize = grid.hasSidePager
     ? { width: BUTTON_SIZE, height: divideLength(grid.height, 2, grid.gap) }
@@ -21,17 +21,21 @@ export function Pager({ grid, pageIndex, onPageChange, formatPageLabel }) {
 
   function renderButton(direction, Icon, targetIndex) {
     const hasTarget = targetIndex >= 0 && targetIndex < grid.pageCount;
-    const pageLabel =
-      hasTarget && formatPageLabel ? formatPageLabel(targetIndex) : null;
+    const hiddenItems = hasTarget
+      ? describeHiddenItems?.(direction, targetIndex)
+      : null;
     return (
       <SpeakerButton
         {...buttonSize}
         changesLayout
         Icon={Icon}
         label={
-          pageLabel ? `${paging[direction]}: ${pageLabel}` : paging[direction]
+          hiddenItems
+            ? `${paging[direction]}: ${hiddenItems.text}`
+            : paging[direction]
         }
-        visibleLabel={pageLabel}
+        visibleLabel={hiddenItems?.text ?? null}
+        picture={hiddenItems?.picture}
         variantName="pager"
         disabled={!hasTarget}
         testID={`page-${direction}`}

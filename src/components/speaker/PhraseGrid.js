@@ -1,22 +1,18 @@
 import { useMemo, useState } from 'react';
 import { getPageItems } from '../../domain/layout/gridLayout';
-import {
-  computeTileGrid,
-  fitShapeToLabels,
-} from '../../domain/layout/tileLayout';
+import { enlargePictures } from '../../domain/layout/tileFace';
+import { computeTileGrid } from '../../domain/layout/tileGrid';
 import { FONT_STEPS } from '../../domain/layout/sizes';
 import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
-import { formatTileLabel } from '../../i18n/formatDigits';
+import { formatTileLabel, listBundledLabels } from '../../i18n/tileLabels';
 import { PagedGrid } from './PagedGrid';
 import { PhraseTile } from './PhraseTile';
 
-// Custom phrases may end in an ellipsis, so they never set the tile size.
+// My Phrases has no bundled phrase, and takes the tile size that suits them all.
 function listSizingLabels(phrases) {
-  const bundledPhrases = phrases.filter(phrase => phrase.source === 'phrase');
-  return (bundledPhrases.length > 0 ? bundledPhrases : BUNDLED_PHRASES).map(
-    formatTileLabel,
-  );
+  const labels = listBundledLabels(phrases);
+  return labels.length > 0 ? labels : listBundledLabels(BUNDLED_PHRASES);
 }
 
 export function PhraseGrid({ phrases }) {
@@ -35,7 +31,7 @@ export function PhraseGrid({ phrases }) {
   const pageLabels = getPageItems(phrases, grid, pageIndex).map(
     formatTileLabel,
   );
-  const shape = fitShapeToLabels(grid.shape, pageLabels);
+  const shape = enlargePictures(grid.shape, pageLabels);
 
   return (
     <PagedGrid

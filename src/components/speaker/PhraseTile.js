@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { computeTileFace } from '../../domain/layout/tileLayout';
+import { computeTileFace } from '../../domain/layout/tileFace';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
-import { formatTileLabel } from '../../i18n/formatDigits';
+import { formatTileLabel } from '../../i18n/tileLabels';
 import { Tile } from './Tile';
 
 export const PhraseTile = memo(function PhraseTileView({

@@ -2,6 +2,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
 import { AppText } from '../AppText';
+import { Row } from '../Flex';
 import { TapTarget } from './TapTarget';
 
 const BASE_FONT_SIZE = 12;
@@ -16,6 +17,7 @@ const Label = styled(AppText)`
 /** An icon above a label that scales as far as it fits; `visibleLabel={null}` shows the icon alone. */
 export function SpeakerButton({
   Icon,
+  picture,
   label,
   visibleLabel = label,
   variantName = 'tile',
@@ -26,6 +28,13 @@ export function SpeakerButton({
   const { targetVariants, fontScale } = useTheme();
   const variant = targetVariants[variantName];
   const maxFontSize = Math.min(BASE_FONT_SIZE * fontScale, MAX_FONT_SIZE);
+  const icon = (
+    <Icon
+      color={variant.content}
+      size={visibleLabel ? 26 : 36}
+      strokeWidth={2.5}
+    />
+  );
 
   return (
     <TapTarget
@@ -35,11 +44,14 @@ export function SpeakerButton({
       height={height}
       {...targetProps}
     >
-      <Icon
-        color={variant.content}
-        size={visibleLabel ? 26 : 36}
-        strokeWidth={2.5}
-      />
+      {picture ? (
+        <Row $gap={8}>
+          {picture}
+          {icon}
+        </Row>
+      ) : (
+        icon
+      )}
       {visibleLabel && (
         <Label
           isBold

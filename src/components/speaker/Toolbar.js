@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import House from 'lucide-react-native/icons/house';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import styled from 'styled-components/native';
@@ -25,6 +26,27 @@ const Bar = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
+const BACK_BUTTONS = {
+  home: {
+    Icon: House,
+    label: strings.speaker.home,
+    variantName: 'accent',
+    testID: 'toolbar-back',
+  },
+  back: {
+    Icon: ArrowRight,
+    label: strings.common.back,
+    variantName: 'neutral',
+    testID: 'toolbar-back',
+  },
+  close: {
+    Icon: Minimize2,
+    label: strings.common.close,
+    variantName: 'accent',
+    testID: 'display-close',
+  },
+};
+
 const MESSAGE_BUTTONS = {
   help: { Icon: BellRing, message: HELP_MESSAGE },
   yes: { Icon: Check, message: YES_MESSAGE },
@@ -34,6 +56,7 @@ const MESSAGE_BUTTONS = {
 const MessageButton = memo(function MessageButtonView({
   name,
   width,
+  testID,
   onSpoken,
 }) {
   const speakMessage = useSpeakMessage();
@@ -50,33 +73,44 @@ const MessageButton = memo(function MessageButtonView({
       label={message.text}
       variantName={name}
       width={width}
-      testID={`toolbar-${name}`}
+      testID={testID}
       onPress={handlePress}
     />
   );
 });
 
-export function Toolbar({ isHome, onBack, onHelp }) {
+/** `backButton` is 'home', 'back' or 'close'. */
+export function Toolbar({ backButton, onBack, onHelp }) {
   const frame = useFrameLayout();
   const gap = frame.isOneHanded ? NARROW_GAP : GAP;
   const width = divideLength(frame.content.width, 4, gap);
 
+  const testIdPrefix = backButton === 'close' ? 'display' : 'toolbar';
+
+  function renderMessageButton(name, onSpoken) {
+    return (
+      <MessageButton
+        key={name}
+        name={name}
+        width={width}
+        testID={`${testIdPrefix}-${name}`}
+        onSpoken={onSpoken}
+      />
+    );
+  }
+
   const back = (
     <SpeakerButton
       key="back"
-      Icon={isHome ? House : ArrowRight}
-      label={isHome ? strings.speaker.home : strings.common.back}
-      variantName={isHome ? 'accent' : 'neutral'}
+      changesLayout
       width={width}
-      testID="toolbar-back"
       onPress={onBack}
+      {...BACK_BUTTONS[backButton]}
     />
   );
-  const help = (
-    <MessageButton key="help" name="help" width={width} onSpoken={onHelp} />
-  );
-  const yes = <MessageButton key="yes" name="yes" width={width} />;
-  const no = <MessageButton key="no" name="no" width={width} />;
+  const help = renderMessageButton('help', onHelp);
+  const yes = renderMessageButton('yes');
+  const no = renderMessageButton('no');
 
   // From the right. Back is on the side of the hand; Help is never at an edge,
   // where loss of visual field hides it; Yes is always to the right of No.

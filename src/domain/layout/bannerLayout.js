@@ -6,6 +6,7 @@ export const NOTICE_ICON_SIZE = 40;
 export const NOTICE_CLOSE_ICON_SIZE = 22;
 export const NOTICE_FONT_SIZE = 16;
 export const NOTICE_ENGLISH_FONT_SIZE = 12;
+export const TRANSLATION_FONT_SIZE = 18;
 const MAX_FONT_SIZE = 44;
 
 function measureTextHeight(text, fontSize, width) {
@@ -21,17 +22,22 @@ function measureNoticeHeight(notice, width) {
   );
 }
 
-/** The size of a banner that shows all of `text`, above an optional `notice`. */
-export function computeBannerLayout(frame, text, notice) {
+/** The size of a banner that shows a whole message, above an optional `notice`. */
+export function computeBannerLayout(frame, { text, textEn }, notice) {
   const width = frame.fullWidth - 2 * BANNER_PADDING;
   const fontSize = fitFontSizeToBox(text, MAX_FONT_SIZE, {
     width,
     height: frame.windowSize.height / 3,
   });
+  const translationHeight = textEn ? getLineHeight(TRANSLATION_FONT_SIZE) : 0;
   const noticeHeight = notice ? measureNoticeHeight(notice, width) : 0;
 
   return {
     fontSize,
-    height: measureTextHeight(text, fontSize, width) + noticeHeight + 2 * GAP,
+    height:
+      measureTextHeight(text, fontSize, width) +
+      translationHeight +
+      noticeHeight +
+      2 * GAP,
   };
 }

@@ -1,5 +1,10 @@
 import { BUNDLED_MESSAGES } from '../phraseCatalog';
-import { countLines, getLineHeight, measureTextWidth } from '../textMetrics';
+import {
+  countLines,
+  getLineHeight,
+  LINE_HEIGHT_RATIO,
+  measureTextWidth,
+} from '../textMetrics';
 
 export const GEAR_SIZE = 48;
 export const HEADER_BADGE_SIZE = 40;
@@ -7,12 +12,17 @@ export const HEADER_GAP = 10;
 // With its English line, a larger caption would not fit in the header.
 const MAX_HEADER_FONT_SIZE = 24;
 const LARGE_CAPTION_SCALE = 1.6;
-const ENGLISH_LINE_RATIO = 0.52;
-const MIN_ENGLISH_FONT_SIZE = 12;
+const ENGLISH_LINE_RATIO = 0.7;
+const MIN_ENGLISH_FONT_SIZE = 14;
 
-const LONGEST_MESSAGE_WIDTH = Math.max(
-  ...BUNDLED_MESSAGES.map(message => measureTextWidth(message.text, 1)),
-);
+function measureLongestMessage(field) {
+  return Math.max(
+    ...BUNDLED_MESSAGES.map(message => measureTextWidth(message[field], 1)),
+  );
+}
+
+const LONGEST_MESSAGE_WIDTH = measureLongestMessage('text');
+const LONGEST_ENGLISH_WIDTH = measureLongestMessage('textEn');
 
 /**
  * The caption is in the header, or in the reading area with `isLarge`. Its size
@@ -28,16 +38,27 @@ export function computeCaptionLayout(frame, isLarge) {
   const fontSize = Math.floor(
     Math.min(preferredFontSize, width / LONGEST_MESSAGE_WIDTH),
   );
-  const englishFontSize = Math.max(
-    MIN_ENGLISH_FONT_SIZE,
-    Math.floor(fontSize * ENGLISH_LINE_RATIO),
+  const height = isLarge
+    ? frame.readingHeight
+    : frame.headerBottom - frame.headerTop;
+  const englishFontSize = Math.floor(
+    Math.min(
+      Math.max(fontSize * ENGLISH_LINE_RATIO, MIN_ENGLISH_FONT_SIZE),
+      width / LONGEST_ENGLISH_WIDTH,
+      (height - getLineHeight(fontSize)) / LINE_HEIGHT_RATIO,
+    ),
   );
-  const textHeight = frame.readingHeight - getLineHeight(englishFontSize);
-  const maxLineCount = isLarge
-    ? Math.max(1, Math.floor(textHeight / getLineHeight(fontSize)))
-    : 1;
+  const textHeight = height - getLineHeight(englishFontSize);
 
-  return { isLarge, width, fontSize, englishFontSize, maxLineCount };
+  return {
+    isLarge,
+    width,
+    fontSize,
+    englishFontSize,
+    maxLineCount: Math.max(1, Math.floor(textHeight / getLineHeight(fontSize))),
+    // The height that a message of one line leaves free.
+    spareHeight: textHeight - getLineHeight(fontSize),
+  };
 }
 
 export function isCaptionTruncated(text, { fontSize, width, maxLineCount }) {

@@ -1,7 +1,6 @@
 import { divideLength } from './gridLayout';
 import { GAP, NARROW_GAP } from './sizes';
-import { getMinTileHeight, TILE_PADDING } from './tileLayout';
-import { measureWidestWord } from '../textMetrics';
+import { enlargePictures, fitsLabels, getMinTileHeight } from './tileFace';
 
 export const HOME_COLUMN_COUNT = 3;
 export const HOME_HEADING_HEIGHT = 28;
@@ -10,15 +9,18 @@ const MENU_ROW_COUNT = 3;
 const TILE_ROW_COUNT = MOST_USED_ROW_COUNT + MENU_ROW_COUNT;
 // Under one fifth, because a Most Used label may take two lines.
 const MENU_ROW_SHARE = 0.185;
+const WIDE_ROW_SHARE = 0.1;
 
-function fitsWidth(labels, { width, fontSize }) {
-  return measureWidestWord(labels, fontSize) <= width - 2 * TILE_PADDING;
-}
-
-function fitHomeLayout({ frame, menuLabels, phraseLabels }, gap) {
+function fitHomeLayout(
+  { frame, menuLabels, phraseLabels, mostUsedLabels },
+  gap,
+) {
   const { content, minTileSize, tileFontSize, fontScale } = frame;
-  const width = divideLength(content.width, HOME_COLUMN_COUNT, gap);
-  const baseShape = { width, isRow: false, lineCount: 1 };
+  const baseShape = {
+    width: divideLength(content.width, HOME_COLUMN_COUNT, gap),
+    isRow: content.width > content.height,
+    lineCount: 1,
+  };
   const menuShape = {
     ...baseShape,
     fontSize: tileFontSize,
@@ -30,43 +32,52 @@ function fitHomeLayout({ frame, menuLabels, phraseLabels }, gap) {
     minPictureSize: 24,
   };
 
-  const wideHeight = Math.max(minTileSize, Math.floor(content.height / 10));
+  const wideHeight = Math.max(minTileSize, content.height * WIDE_ROW_SHARE);
   const rowsHeight =
     content.height - HOME_HEADING_HEIGHT - wideHeight - TILE_ROW_COUNT * gap;
-  const menuHeight = Math.max(
-    rowsHeight * MENU_ROW_SHARE,
+  // No height depends on mostUsedLabels, or the menu tiles would move.
+  const spareHeight =
+    rowsHeight -
+    MOST_USED_ROW_COUNT * getMinTileHeight(phraseLabels, mostUsedShape);
+  menuShape.height = Math.max(
+    Math.floor(
+      Math.min(rowsHeight * MENU_ROW_SHARE, spareHeight / MENU_ROW_COUNT),
+    ),
     minTileSize,
     getMinTileHeight(menuLabels, menuShape),
   );
-  const mostUsedHeight =
-    (rowsHeight - MENU_ROW_COUNT * menuHeight) / MOST_USED_ROW_COUNT;
+  mostUsedShape.height =
+    (rowsHeight - MENU_ROW_COUNT * menuShape.height) / MOST_USED_ROW_COUNT;
 
   const isFitting =
-    mostUsedHeight >=
-      Math.max(minTileSize, getMinTileHeight(phraseLabels, mostUsedShape)) &&
-    fitsWidth(menuLabels, menuShape) &&
-    fitsWidth(phraseLabels, mostUsedShape);
+    mostUsedShape.height >= minTileSize &&
+    fitsLabels(mostUsedLabels, mostUsedShape) &&
+    fitsLabels(menuLabels, menuShape);
   if (!isFitting) {
     return null;
   }
+  const wideShape = {
+    ...menuShape,
+    width: content.width,
+    height: wideHeight,
+    isRow: true,
+  };
   return {
     gap,
-    mostUsedShape: { ...mostUsedShape, height: mostUsedHeight },
-    menuShape: { ...menuShape, height: menuHeight },
-    wideShape: {
-      ...menuShape,
-      width: content.width,
-      height: wideHeight,
-      isRow: true,
-    },
+    mostUsedShape: enlargePictures(mostUsedShape, phraseLabels),
+    menuShape: enlargePictures(menuShape, menuLabels),
+    wideShape: enlargePictures(wideShape, menuLabels),
   };
 }
 
 /**
- * Home on one page: two rows kept for Most Used, where any of `phraseLabels`
- * fits, then three rows of menu tiles and one wide tile. Returns null where
- * Home must page instead.
+ * Home on one page: two rows kept for Most Used, three rows of menu tiles and one
+ * wide tile. The rows leave room for any of `phraseLabels` where they can.
+ * Returns null, so that Home pages, if `mostUsedLabels` do not fit.
  */
 export function computeSinglePageHomeLayout(options) {
-  return fitHomeLayout(options, GAP) ?? fitHomeLayout(options, NARROW_GAP);
+  return (
+    fitHomeLayout({ ...options, mostUsedLabels: options.phraseLabels }, GAP) ??
+    fitHomeLayout(options, NARROW_GAP)
+  );
 }

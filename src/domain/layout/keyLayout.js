@@ -8,7 +8,7 @@ import {
 import { BUTTON_SIZE, NARROW_GAP } from './sizes';
 
 const ALPHABET_COLUMN_COUNTS = [6, 9];
-const ACTION_KEY_COUNT_WITH_SAVE = 5;
+const FIXED_ROW_SHARE = 0.1;
 
 /** One page of bars or keys if `minKeySize` allows it; otherwise pages at `minTileSize`. */
 function computeKeyGrid(frame, options) {
@@ -63,31 +63,39 @@ function computeListGrid(frame, height, itemCount) {
   );
 }
 
+function getActionKeyWidth({ content }, hasSaveKey) {
+  return divideLength(content.width, hasSaveKey ? 5 : 4, NARROW_GAP);
+}
+
 /** The strip is out of reach in one-handed mode, so its Save key moves down. */
-function getSaveKeyPosition({ isOneHanded, content, minKeySize }) {
-  if (!isOneHanded) {
+function getSaveKeyPosition(frame) {
+  if (!frame.isOneHanded) {
     return 'strip';
   }
-  const keyWidth = divideLength(
-    content.width,
-    ACTION_KEY_COUNT_WITH_SAVE,
-    NARROW_GAP,
-  );
-  return keyWidth >= Math.min(minKeySize, BUTTON_SIZE) ? 'actions' : 'groups';
+  const keyWidth = getActionKeyWidth(frame, true);
+  return keyWidth >= Math.min(frame.minKeySize, BUTTON_SIZE)
+    ? 'actions'
+    : 'groups';
 }
 
 /** Where `alphabetGrid` is null a letter takes two taps: `groupGrid`, then `letterGrid`. */
 export function computeSpellingLayout(frame) {
   // The suggestions and the action keys, and the strip unless it is in the reading area.
   const fixedRowCount = frame.isOneHanded ? 2 : 3;
+  const rowHeight = Math.max(
+    BUTTON_SIZE,
+    Math.floor(frame.content.height * FIXED_ROW_SHARE),
+  );
   const height =
-    frame.content.height - fixedRowCount * (BUTTON_SIZE + NARROW_GAP);
+    frame.content.height - fixedRowCount * (rowHeight + NARROW_GAP);
   const saveKeyPosition = getSaveKeyPosition(frame);
   const groupKeyCount =
     LETTER_GROUPS.length + (saveKeyPosition === 'groups' ? 1 : 0);
 
   return {
+    rowHeight,
     saveKeyPosition,
+    actionKeyWidth: getActionKeyWidth(frame, saveKeyPosition === 'actions'),
     alphabetGrid: frame.isOneHanded ? null : computeAlphabetGrid(frame, height),
     groupGrid: computeListGrid(frame, height, groupKeyCount),
     letterGrid: computeListGrid(frame, height, LETTER_GROUPS[0].length),

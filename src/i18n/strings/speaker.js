@@ -40,6 +40,7 @@ export const speaker = {
     clear: 'مسح الكل',
     undo: 'تراجع',
     save: 'حفظ',
+    saved: 'محفوظة',
     saveAsPhrase: 'حفظ كعبارة',
     noSuggestion: 'لا اقتراح',
     formatSuggestionLabel: word => `اقتراح: ${word}`,

@@ -3,23 +3,32 @@ import { MENU_SECTIONS } from '../../components/speaker/sections';
 import { computeSinglePageHomeLayout } from '../../domain/layout/homeLayout';
 import { BUNDLED_PHRASES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
-import { formatTileLabel } from '../../i18n/formatDigits';
+import { listBundledLabels } from '../../i18n/tileLabels';
 import { PagedHome } from './PagedHome';
 import { SinglePageHome } from './SinglePageHome';
 import { useMostUsedPhrases } from './useMostUsedPhrases';
 
 const menuLabels = MENU_SECTIONS.map(section => section.label);
-const phraseLabels = BUNDLED_PHRASES.map(formatTileLabel);
+const phraseLabels = listBundledLabels(BUNDLED_PHRASES);
 
 export function HomeScreen({ navigation, route }) {
   const frame = useFrameLayout();
   const mostUsedPhrases = useMostUsedPhrases();
+  const mostUsedLabels = useMemo(
+    () => listBundledLabels(mostUsedPhrases),
+    [mostUsedPhrases],
+  );
   const layout = useMemo(
     () =>
       frame.isOneHanded
         ? null
-        : computeSinglePageHomeLayout({ frame, menuLabels, phraseLabels }),
-    [frame],
+        : computeSinglePageHomeLayout({
+            frame,
+            menuLabels,
+            phraseLabels,
+            mostUsedLabels,
+          }),
+    [frame, mostUsedLabels],
   );
 
   if (layout) {

@@ -2,40 +2,50 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { PhraseTile } from '../../components/speaker/PhraseTile';
-import { findSection, MENU_SECTIONS } from '../../components/speaker/sections';
-import { getPageItems } from '../../domain/layout/gridLayout';
+import { findSection } from '../../components/speaker/sections';
+import { getPageItems, preferSinglePage } from '../../domain/layout/gridLayout';
 import {
   HOME_COLUMN_COUNT,
   HOME_HEADING_HEIGHT,
 } from '../../domain/layout/homeLayout';
-import { computeTileGrid } from '../../domain/layout/tileLayout';
+import { enlargePictures } from '../../domain/layout/tileFace';
+import { computeTileGrid } from '../../domain/layout/tileGrid';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
-import { formatTileLabel } from '../../i18n/formatDigits';
+import { formatTileLabel, listBundledLabels } from '../../i18n/tileLabels';
 import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
 
-const FIRST_SECTIONS = ['basic_needs', 'pain'].map(findSection);
+// Each page costs a tap, so the most pressing sections come first.
 const SECTIONS = [
-  ...FIRST_SECTIONS,
-  ...MENU_SECTIONS.filter(section => !FIRST_SECTIONS.includes(section)),
-];
+  'basic_needs',
+  'pain',
+  'body_parts',
+  'feelings',
+  'conversation',
+  'mine',
+  'spell',
+  'yesno',
+  'time',
+  'numbers',
+].map(findSection);
 
 function computeHomeGrid(frame, mostUsedPhrases) {
   const content = {
     ...frame.content,
     height: frame.content.height - HOME_HEADING_HEIGHT,
   };
-  return computeTileGrid({
+  const options = {
     frame: { ...frame, content },
     labels: [
-      ...mostUsedPhrases
-        .filter(phrase => phrase.source === 'phrase')
-        .map(formatTileLabel),
+      ...listBundledLabels(mostUsedPhrases),
       ...SECTIONS.map(section => section.label),
     ],
     itemCount: mostUsedPhrases.length + SECTIONS.length,
-    maxColumnCount: HOME_COLUMN_COUNT,
-  });
+  };
+  return preferSinglePage([
+    computeTileGrid({ ...options, maxColumnCount: HOME_COLUMN_COUNT }),
+    computeTileGrid({ ...options, maxColumnCount: 2 }),
+  ]);
 }
 
 export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
@@ -45,14 +55,18 @@ export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
     [frame, mostUsedPhrases],
   );
   const items = [...mostUsedPhrases, ...SECTIONS];
-  const shape = { ...grid.shape, lineCount: 1 };
   const isPhrase = item => mostUsedPhrases.includes(item);
+  const pageItems = getPageItems(items, grid, pageIndex);
+  const shape = enlargePictures(
+    grid.shape,
+    pageItems.map(item =>
+      isPhrase(item) ? formatTileLabel(item) : item.label,
+    ),
+  );
 
   return (
     <View style={frame.content}>
-      <HomeHeading
-        hasMostUsed={getPageItems(items, grid, pageIndex).some(isPhrase)}
-      />
+      <HomeHeading hasMostUsed={pageItems.some(isPhrase)} />
       <PagedGrid
         grid={grid}
         items={items}

@@ -14,13 +14,14 @@ import { radii } from '../../theme/theme';
 
 const GRADIENT_START = { x: 1, y: 0 };
 const GRADIENT_END = { x: 0, y: 0 };
+// Keeps the face near its number on a tablet.
+const MAX_CONTENT_WIDTH = 440;
 const MAX_FACE_SIZE = 72;
 
 const Content = styled(Row)`
   flex: 1;
   align-self: stretch;
   overflow: hidden;
-  padding: 0 12px;
   border-radius: ${radii.button - 1}px;
 `;
 
@@ -51,7 +52,12 @@ export const PainBar = memo(function PainBarView({
       testID={`pain-${level}`}
       onPress={() => onSelect(message)}
     >
-      <Content $gap={4}>
+      <Content
+        $gap={4}
+        style={{
+          paddingHorizontal: Math.max(12, (width - MAX_CONTENT_WIDTH) / 2),
+        }}
+      >
         <GradientView
           colors={[fill, gradientEnd]}
           start={GRADIENT_START}

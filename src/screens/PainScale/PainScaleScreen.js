@@ -8,6 +8,9 @@ import { useSpeakMessage } from '../../hooks/useSpeakMessage';
 import { strings } from '../../i18n/strings';
 import { PainBar } from './PainBar';
 import { PainDisplay } from './PainDisplay';
+import { PainPagerIcon } from './PainPagerIcon';
+
+const MAX_LEVEL = PAIN_MESSAGES.length;
 
 export function PainScaleScreen({ navigation }) {
   const grid = computePainGrid(useFrameLayout());
@@ -30,12 +33,20 @@ export function PainScaleScreen({ navigation }) {
     [speakMessage],
   );
 
-  function formatPageLabel(targetIndex) {
-    const messages = getPageItems(PAIN_MESSAGES, grid, targetIndex);
-    return strings.speaker.pain.formatRange(
-      messages[0].painLevel,
-      messages.at(-1).painLevel,
+  function describeHiddenLevels(direction, targetIndex) {
+    const { formatRange } = strings.speaker.pain;
+    const levels = getPageItems(PAIN_MESSAGES, grid, targetIndex).map(
+      message => message.painLevel,
     );
+    return direction === 'next'
+      ? {
+          text: formatRange(levels[0], MAX_LEVEL),
+          picture: <PainPagerIcon level={MAX_LEVEL} />,
+        }
+      : {
+          text: formatRange(1, levels.at(-1)),
+          picture: <PainPagerIcon level={1} />,
+        };
   }
 
   return (
@@ -45,7 +56,7 @@ export function PainScaleScreen({ navigation }) {
         items={PAIN_MESSAGES}
         pageIndex={pageIndex}
         onPageChange={setPageIndex}
-        formatPageLabel={formatPageLabel}
+        describeHiddenItems={describeHiddenLevels}
         renderItem={message => (
           <PainBar
             key={message.painLevel}

@@ -12,7 +12,13 @@ import { radii } from '../../theme/theme';
 import { StepSlider } from './StepSlider';
 
 // One size at every step, so the tile does not move the slider during a drag.
-const TILE_SHAPE = { width: 280, height: 80, isRow: true, lineCount: 1 };
+const TILE_SHAPE = {
+  width: 280,
+  height: 80,
+  isRow: true,
+  minPictureSize: 56,
+  lineCount: 1,
+};
 
 const Body = styled.View`
   gap: 4px;

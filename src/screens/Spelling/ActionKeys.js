@@ -7,7 +7,6 @@ import styled from 'styled-components/native';
 import { SpeakerButton } from '../../components/speaker/SpeakerButton';
 import { Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
-import { divideLength } from '../../domain/layout/gridLayout';
 import { NARROW_GAP } from '../../domain/layout/sizes';
 import { createSpelledMessage } from '../../domain/phraseCatalog';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
@@ -31,13 +30,14 @@ function DeleteIcon(iconProps) {
   );
 }
 
-export function ActionKeys({ width, hasSaveKey }) {
+export function ActionKeys({ keySize, hasSaveKey }) {
   const { spellingStore } = useServices();
   const speakMessage = useSpeakMessage();
   const isEmpty = useIsStripEmpty();
-  const hasClearedText = useSpellingState(state => state.clearedText !== '');
+  const hasClearedText = useSpellingState(
+    state => state.clearedTexts.length > 0,
+  );
   const canUndo = isEmpty && hasClearedText;
-  const keyWidth = divideLength(width, hasSaveKey ? 5 : 4, NARROW_GAP);
   const labels = strings.speaker.spelling;
 
   function speakStrip() {
@@ -50,7 +50,7 @@ export function ActionKeys({ width, hasSaveKey }) {
         Icon={Volume2}
         label={labels.speak}
         variantName="primary"
-        width={keyWidth}
+        {...keySize}
         disabled={isEmpty}
         testID="spell-speak"
         onPress={speakStrip}
@@ -58,14 +58,14 @@ export function ActionKeys({ width, hasSaveKey }) {
       <SpeakerButton
         Icon={Space}
         label={labels.space}
-        width={keyWidth}
+        {...keySize}
         testID="spell-space"
         onPress={spellingStore.appendSpace}
       />
       <SpeakerButton
         Icon={DeleteIcon}
         label={labels.delete}
-        width={keyWidth}
+        {...keySize}
         testID="spell-delete"
         onPress={spellingStore.deleteCharacter}
       />
@@ -73,11 +73,11 @@ export function ActionKeys({ width, hasSaveKey }) {
         Icon={canUndo ? Undo2 : Eraser}
         label={canUndo ? labels.undo : labels.clear}
         variantName={canUndo ? 'accent' : 'tile'}
-        width={keyWidth}
+        {...keySize}
         testID="spell-clear"
         onPress={canUndo ? spellingStore.undoClear : spellingStore.clearText}
       />
-      {hasSaveKey && <SaveKey width={keyWidth} />}
+      {hasSaveKey && <SaveKey {...keySize} />}
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { GridRows } from '../../components/speaker/GridRows';
 import { TapTarget } from '../../components/speaker/TapTarget';
-import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { fitFontSizeToLine, LINE_HEIGHT_RATIO } from '../../domain/textMetrics';
 import { getLetterFontSize } from './LetterKey';
 
 const PADDING = 8;
@@ -11,11 +11,13 @@ const WIDEST_LETTER = 'ض';
 function arrangeLetters(letterCount, rowCount, grid, maxFontSize) {
   const columnCount = letterCount / rowCount;
   const cellWidth = (grid.itemWidth - PADDING) / columnCount;
-  const heightLimit = Math.floor((grid.itemHeight - PADDING) / rowCount / 1.5);
+  const heightLimit = Math.floor(
+    (grid.itemHeight - PADDING) / rowCount / LINE_HEIGHT_RATIO,
+  );
   const fontSize = fitFontSizeToLine(
     WIDEST_LETTER,
     Math.min(maxFontSize, heightLimit),
-    cellWidth,
+    cellWidth - PADDING,
   );
   return { columnCount, cellWidth, fontSize };
 }

@@ -5,7 +5,7 @@ import { SpellingStrip } from '../../components/speaker/SpellingStrip';
 import { useServices } from '../../context/ServicesContext';
 import { LETTERS } from '../../domain/alphabet';
 import { computeSpellingLayout } from '../../domain/layout/keyLayout';
-import { BUTTON_SIZE, NARROW_GAP } from '../../domain/layout/sizes';
+import { NARROW_GAP } from '../../domain/layout/sizes';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { ActionKeys } from './ActionKeys';
 import { GroupedLetters } from './GroupedLetters';
@@ -17,7 +17,7 @@ export function SpellingScreen() {
   const frame = useFrameLayout();
   const { spellingStore, captionStore } = useServices();
   const layout = useMemo(() => computeSpellingLayout(frame), [frame]);
-  const { alphabetGrid, saveKeyPosition } = layout;
+  const { alphabetGrid, actionKeyWidth, rowHeight, saveKeyPosition } = layout;
 
   // The banner covers the strip, so the next edit removes it.
   useEffect(
@@ -30,13 +30,13 @@ export function SpellingScreen() {
       {saveKeyPosition === 'strip' && (
         <Row $gap={NARROW_GAP}>
           <SpellingStrip
-            width={frame.content.width - BUTTON_SIZE - NARROW_GAP}
-            height={BUTTON_SIZE}
+            width={frame.content.width - rowHeight - NARROW_GAP}
+            height={rowHeight}
           />
-          <SaveKey width={BUTTON_SIZE} />
+          <SaveKey width={rowHeight} height={rowHeight} />
         </Row>
       )}
-      <Suggestions width={frame.content.width} />
+      <Suggestions width={frame.content.width} height={rowHeight} />
       <Fill>
         {alphabetGrid ? (
           <GridRows
@@ -57,7 +57,7 @@ export function SpellingScreen() {
         )}
       </Fill>
       <ActionKeys
-        width={frame.content.width}
+        keySize={{ width: actionKeyWidth, height: rowHeight }}
         hasSaveKey={saveKeyPosition === 'actions'}
       />
     </Column>

@@ -7,13 +7,14 @@ import { Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { divideLength } from '../../domain/layout/gridLayout';
-import { BUTTON_SIZE, NARROW_GAP } from '../../domain/layout/sizes';
+import { NARROW_GAP } from '../../domain/layout/sizes';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
+import { SUGGESTION_COUNT } from '../../domain/wordPrediction/ranking';
 import { createWordPredictor } from '../../domain/wordPrediction/wordPredictor';
 import { strings } from '../../i18n/strings';
 import { useSpellingState } from '../../context/useSpellingState';
 
-const SLOT_INDEXES = [0, 1, 2];
+const SLOT_INDEXES = [...Array(SUGGESTION_COUNT).keys()];
 // Bundled messages have their own tiles, and their words would crowd out the speaker's.
 const OWN_SOURCES = ['spell', 'custom'];
 
@@ -31,7 +32,7 @@ function useWordPredictor() {
   return useMemo(() => createWordPredictor(ownTexts), [ownTexts]);
 }
 
-export function Suggestions({ width }) {
+export function Suggestions({ width, height }) {
   const { spellingStore } = useServices();
   const { targetVariants, fontScale } = useTheme();
   const text = useSpellingState(state => state.text);
@@ -50,7 +51,7 @@ export function Suggestions({ width }) {
               word ? labels.formatSuggestionLabel(word) : labels.noSuggestion
             }
             width={slotWidth}
-            height={BUTTON_SIZE}
+            height={height}
             variant={targetVariants.accent}
             disabled={!word}
             testID={`suggestion-${slotIndex}`}

@@ -1,0 +1,48 @@
+import { BUNDLED_PHRASES } from '../phraseCatalog';
+import { computeFrameLayout } from './frameLayout';
+import { computeSinglePageHomeLayout } from './homeLayout';
+
+const phraseLabels = BUNDLED_PHRASES.map(phrase => phrase.text);
+
+function computeLayout({ fontStep, ...windowSize }, mostUsedLabels) {
+  const insets = { top: 24, right: 0, bottom: 24, left: 0 };
+  const frame = computeFrameLayout({
+    windowSize,
+    insets,
+    fontStep,
+    oneHanded: false,
+    hasToolbar: true,
+  });
+  return computeSinglePageHomeLayout({
+    frame,
+    menuLabels: ['احتياجاتي'],
+    phraseLabels,
+    mostUsedLabels,
+  });
+}
+
+test.each([
+  { width: 360, height: 740, fontStep: 3 },
+  { width: 360, height: 800, fontStep: 3 },
+  { width: 390, height: 844, fontStep: 4 },
+])(
+  'Most Used changes no tile size at $width x $height, font step $fontStep',
+  device => {
+    const initialLayout = computeLayout(device, []);
+
+    expect(initialLayout).not.toBeNull();
+    expect(computeLayout(device, ['أريد تغيير وضعيتي'])).toEqual(initialLayout);
+  },
+);
+
+test('every bundled phrase fits in Most Used at 360 x 800 by default', () => {
+  expect(
+    computeLayout({ width: 360, height: 800, fontStep: 3 }, phraseLabels),
+  ).not.toBeNull();
+});
+
+test('Home pages at the largest font step on a phone', () => {
+  expect(
+    computeLayout({ width: 390, height: 844, fontStep: 5 }, []),
+  ).toBeNull();
+});
