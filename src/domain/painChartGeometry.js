@@ -1,6 +1,7 @@
 import { PAIN_RANGE_DURATIONS_MS, summarizePainReadings } from './painReadings';
 
 export const MARKER_RADIUS = 11;
+export const RING_RADIUS = 13;
 export const DOT_DIAMETER = 6;
 export const TIME_LABEL_WIDTH = 40;
 
@@ -8,7 +9,7 @@ const MIN_LEVEL = 1;
 const MAX_LEVEL = 10;
 const AXIS_LEVELS = [1, 4, 7, 10];
 const LEVEL_LABEL_WIDTH = 20;
-const VERTICAL_INSET = MARKER_RADIUS + 2;
+const VERTICAL_INSET = RING_RADIUS + 1;
 const MIN_TIME_LABEL_DISTANCE = 32;
 
 // Above this count a connecting line and a number on each reading are noise.
@@ -124,5 +125,6 @@ export function computePainChartGeometry({
       : '',
     dotPaths: createDotPaths(points.filter(point => !markers.includes(point))),
     markers,
+    latestPoint: points[points.length - 1],
   };
 }

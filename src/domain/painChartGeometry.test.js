@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { getLocalTime, HOUR_MS, NOW } from '../../test/fixtures/logEntries';
-import { computePainChartGeometry, MARKER_RADIUS } from './painChartGeometry';
+import {
+  computePainChartGeometry,
+  MARKER_RADIUS,
+  RING_RADIUS,
+} from './painChartGeometry';
 
 const WIDTH = 339;
 const HEIGHT = 143;
@@ -137,6 +141,12 @@ test('numbers only the latest and the highest of 200 readings', () => {
   ]);
 });
 
+test('centres the ring on the marker of the latest reading', () => {
+  const geometry = computeGeometry(DENSE_PAIRS);
+
+  expect(geometry.latestPoint).toEqual(findMarker(geometry, 2));
+});
+
 test('draws no line through 200 readings', () => {
   expect(computeGeometry(DENSE_PAIRS).linePath).toBe('');
 });
@@ -147,7 +157,7 @@ test('draws every reading once, as a marker or a dot', () => {
   });
 });
 
-test('keeps every marker inside the viewport', () => {
+test('keeps every marker and the ring inside the viewport', () => {
   checkEveryChart(({ markers }) => {
     const margins = markers.flatMap(({ x, y }) => [
       x,
@@ -156,7 +166,7 @@ test('keeps every marker inside the viewport', () => {
       HEIGHT - y,
     ]);
 
-    expect(Math.min(...margins)).toBeGreaterThanOrEqual(MARKER_RADIUS);
+    expect(Math.min(...margins)).toBeGreaterThan(RING_RADIUS);
   });
 });
 

@@ -1,6 +1,7 @@
-import { filterLog } from './logSections';
+import { filterLog, sortNewestFirst } from './logSections';
 
 const HOUR_MS = 60 * 60 * 1000;
+const CORRECTION_INTERVAL_MS = 15 * 1000;
 
 export const PAIN_RANGE_DURATIONS_MS = {
   day: 24 * HOUR_MS,
@@ -10,11 +11,34 @@ export const PAIN_RANGE_DURATIONS_MS = {
 export const PAIN_RANGES = Object.keys(PAIN_RANGE_DURATIONS_MS);
 
 /**
- * Returns, for each range that ends at `now`, its pain entries as
+ * Returns the ids of the pain entries that a different level followed within
+ * CORRECTION_INTERVAL_MS.
+ */
+export function findCorrectedEntryIds(log) {
+  const correctedIds = new Set();
+  let correctionTime = Infinity;
+  let nextEntry = null;
+
+  for (const entry of sortNewestFirst(filterLog(log, 'pain'))) {
+    if (nextEntry !== null && nextEntry.painLevel !== entry.painLevel) {
+      correctionTime = Date.parse(nextEntry.spokenAt);
+    }
+    if (correctionTime - Date.parse(entry.spokenAt) <= CORRECTION_INTERVAL_MS) {
+      correctedIds.add(entry.id);
+    }
+    nextEntry = entry;
+  }
+  return correctedIds;
+}
+
+/**
+ * Returns, for each range that ends at `now`, its uncorrected pain entries as
  * `{ time, level }`, oldest first. Times are epoch milliseconds.
  */
 export function selectPainReadings(log, now) {
+  const correctedIds = findCorrectedEntryIds(log);
   const readings = filterLog(log, 'pain')
+    .filter(entry => !correctedIds.has(entry.id))
     .map(entry => ({
       time: Date.parse(entry.spokenAt),
       level: entry.painLevel,
@@ -27,11 +51,16 @@ export function selectPainReadings(log, now) {
   return { day: selectRange('day'), week: selectRange('week') };
 }
 
+export function selectDefaultRange(painReadings) {
+  return painReadings.day.length > 0 ? 'day' : 'week';
+}
+
 /** `readings` must not be empty. Of equal highest levels, the later wins. */
 export function summarizePainReadings(readings) {
   return {
     count: readings.length,
     latest: readings[readings.length - 1],
+    previous: readings[readings.length - 2] ?? null,
     highest: readings.reduce((highest, reading) =>
       reading.level >= highest.level ? reading : highest,
     ),

@@ -42,6 +42,39 @@ describe('selectPainReadings', () => {
   });
 });
 
+describe('corrected levels', () => {
+  test.each([
+    ['drops a level changed after 15 s', [10, 8], [0, 15000], [8]],
+    [
+      'keeps a level changed after more than 15 s',
+      [10, 8],
+      [0, 15001],
+      [10, 8],
+    ],
+    ['keeps a repeated level', [8, 8], [0, 5000], [8, 8]],
+    [
+      'drops a level repeated and then changed',
+      [10, 10, 8],
+      [0, 2000, 5000],
+      [8],
+    ],
+    [
+      'keeps only the last of several corrections',
+      [10, 9, 8],
+      [0, 10000, 20000],
+      [8],
+    ],
+  ])('%s', (_, levels, offsetsMs, expectedLevels) => {
+    const log = levels.map((level, index) =>
+      createPainEntry(level, NOW - HOUR_MS + offsetsMs[index]),
+    );
+
+    expect(selectPainReadings(log, NOW).day.map(({ level }) => level)).toEqual(
+      expectedLevels,
+    );
+  });
+});
+
 describe('summarizePainReadings', () => {
   const readings = [8, 3, 8, 4].map((level, time) => ({ time, level }));
 

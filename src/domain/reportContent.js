@@ -1,9 +1,17 @@
+import { isLargeFontStep } from './layout/sizes';
+import { isBodyPartEntry, isUrgentEntry } from './logEntryKinds';
 import { sortNewestFirst } from './logSections';
-import { selectPainReadings } from './painReadings';
+import {
+  findCorrectedEntryIds,
+  PAIN_RANGE_DURATIONS_MS,
+  selectPainReadings,
+} from './painReadings';
 
-// The page has room for this many rows in each list.
-const MAX_ROW_COUNT = 8;
-const LARGE_TEXT_FONT_STEP = 4;
+// The urgent messages share these rows with the frequent and latest lists.
+const PAGE_ROW_COUNT = 7;
+const PAGE_COLUMN_COUNT = 2;
+// This many rows fit beside the pain chart.
+const MAX_BODY_PART_COUNT = 5;
 
 // Pain has its chart, and a count of yes and no says nothing without the questions.
 const UNRANKED_SOURCES = ['pain', 'yesno'];
@@ -14,7 +22,7 @@ function listCommunicationNotes(settings) {
     yesNoOnly: settings.yesNoOnly,
     leftHand: settings.oneHanded && settings.handSide === 'left',
     rightHand: settings.oneHanded && settings.handSide === 'right',
-    largeText: settings.fontStep >= LARGE_TEXT_FONT_STEP,
+    largeText: isLargeFontStep(settings.fontStep),
     slowSpeech: settings.speechRate === 'slow',
     englishLine: settings.englishLine,
     logDisabled: !settings.logEnabled,
@@ -22,30 +30,50 @@ function listCommunicationNotes(settings) {
   return Object.keys(notes).filter(noteKey => notes[noteKey]);
 }
 
+/**
+ * Returns one `{ entry, count }` per text, with its newest entry. Both
+ * `entries` and the result are newest first.
+ */
+function groupByText(entries) {
+  const groupsByText = new Map();
+  for (const entry of entries) {
+    const group = groupsByText.get(entry.text) ?? { entry, count: 0 };
+    group.count += 1;
+    groupsByText.set(entry.text, group);
+  }
+  return [...groupsByText.values()];
+}
+
 /** `entries` is newest first, so the stable sort breaks ties by recency. */
 function listFrequentMessages(entries) {
-  const messagesByText = new Map();
-  for (const entry of entries) {
-    if (!UNRANKED_SOURCES.includes(entry.source)) {
-      const count = (messagesByText.get(entry.text)?.count ?? 0) + 1;
-      messagesByText.set(entry.text, { entry, count });
-    }
-  }
-  return [...messagesByText.values()]
-    .sort((a, b) => b.count - a.count)
-    .slice(0, MAX_ROW_COUNT);
+  return groupByText(
+    entries.filter(entry => !UNRANKED_SOURCES.includes(entry.source)),
+  ).sort((a, b) => b.count - a.count);
 }
 
 /** What the handover report holds at `now` (epoch milliseconds). */
 export function createReportContent({ settings, log }, now) {
   const entries = sortNewestFirst(log);
+  const weekEntries = entries.filter(
+    entry => now - Date.parse(entry.spokenAt) <= PAIN_RANGE_DURATIONS_MS.week,
+  );
+  const urgentMessages = groupByText(weekEntries.filter(isUrgentEntry));
+  const bodyPartMessages = groupByText(weekEntries.filter(isBodyPartEntry));
+  const correctedIds = findCorrectedEntryIds(log);
+  const rowCount =
+    PAGE_ROW_COUNT - Math.ceil(urgentMessages.length / PAGE_COLUMN_COUNT);
+
   return {
     now,
     entryCount: entries.length,
     oldestEntry: entries[entries.length - 1] ?? null,
+    urgentMessages,
     noteKeys: listCommunicationNotes(settings),
     painReadings: selectPainReadings(log, now),
-    frequentMessages: listFrequentMessages(entries),
-    latestEntries: entries.slice(0, MAX_ROW_COUNT),
+    bodyPartMessages: bodyPartMessages.slice(0, MAX_BODY_PART_COUNT),
+    frequentMessages: listFrequentMessages(entries).slice(0, rowCount),
+    latestEntries: entries
+      .filter(entry => entry.source !== 'yesno' && !correctedIds.has(entry.id))
+      .slice(0, rowCount),
   };
 }

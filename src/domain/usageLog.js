@@ -37,6 +37,16 @@ export function deleteLogEntry(document, id) {
   return { ...document, log: document.log.filter(entry => entry.id !== id) };
 }
 
+/** Inserts a deleted `entry` before the first entry with a later `spokenAt`. */
+export function restoreLogEntry(document, entry) {
+  const log = [...document.log];
+  const laterIndex = log.findIndex(
+    ({ spokenAt }) => Date.parse(spokenAt) > Date.parse(entry.spokenAt),
+  );
+  log.splice(laterIndex === -1 ? log.length : laterIndex, 0, entry);
+  return { ...document, log: log.slice(-MAX_LOG_ENTRY_COUNT) };
+}
+
 export function clearLog(document) {
   return { ...document, log: [] };
 }

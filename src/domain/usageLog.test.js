@@ -3,7 +3,12 @@ import {
   createLogEntry,
   createRows,
 } from '../../test/fixtures/documents';
-import { clearLog, deleteLogEntry, recordMessage } from './usageLog';
+import {
+  clearLog,
+  deleteLogEntry,
+  recordMessage,
+  restoreLogEntry,
+} from './usageLog';
 
 const WATER = { source: 'phrase', text: 'أريد ماء', phraseKey: 'bn_water' };
 const FIRST = { id: 'first', spokenAt: '2027-01-09T10:00:00.000Z' };
@@ -62,6 +67,17 @@ test('deletes only the entry with the given id', () => {
     log[0],
     log[2],
   ]);
+});
+
+test.each([0, 1, 2])('restores a deleted entry at index %i', index => {
+  const log = createRows(3, id =>
+    createLogEntry(id, { spokenAt: `2027-01-09T10:0${id}:00.000Z` }),
+  );
+  const document = createDocument({ log });
+
+  expect(
+    restoreLogEntry(deleteLogEntry(document, log[index].id), log[index]),
+  ).toEqual(document);
 });
 
 test('keeps usage counts when the log is cleared', () => {

@@ -1,5 +1,10 @@
 import { nanoid } from 'nanoid';
-import { clearLog, deleteLogEntry, recordMessage } from '../domain/usageLog';
+import {
+  clearLog,
+  deleteLogEntry,
+  recordMessage,
+  restoreLogEntry,
+} from '../domain/usageLog';
 
 export function createAppActions({ documentStore, temporaryFiles }) {
   const { update } = documentStore;
@@ -25,6 +30,8 @@ export function createAppActions({ documentStore, temporaryFiles }) {
     },
     deleteLogEntry: id =>
       deleteFromLog(document => deleteLogEntry(document, id)),
+    restoreLogEntry: entry =>
+      update(document => restoreLogEntry(document, entry)),
     clearLog: () => deleteFromLog(clearLog),
   };
 }

@@ -88,6 +88,44 @@ test('summarises the readings for a screen reader', async () => {
   );
 });
 
+test('states the latest level and the one before it in both languages', async () => {
+  await renderUsageLog(LOG);
+
+  expect(
+    screen.getByText('آخر درجة 4/10 الساعة 10:00 ص، وقبلها 8/10'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Latest 4/10 at 10:00 AM; before it 8/10'),
+  ).toBeOnTheScreen();
+});
+
+test('names the day of a latest level from before today', async () => {
+  await renderUsageLog([WEDNESDAY_ENTRY]);
+
+  expect(
+    screen.getByText('Latest 6/10 at 12:00 PM (Wed, 6 Jan)'),
+  ).toBeOnTheScreen();
+});
+
+test('rings the newest point', async () => {
+  await renderChart(LOG);
+  const { cx, cy } = screen.getByTestId('pain-latest-ring').props;
+
+  expect(
+    screen.getByTestId('pain-marker-4').findAllByProps({ cx, cy }),
+  ).not.toHaveLength(0);
+});
+
+test('leaves out a corrected level', async () => {
+  const time = getLocalTime(9, 2, 15);
+  await renderChart([
+    createPainEntry(10, time),
+    createPainEntry(3, time + 5000),
+  ]);
+
+  expect(listMarkerLevels()).toEqual([3]);
+});
+
 test('drops a level when its row is deleted', async () => {
   await renderChart(LOG);
 

@@ -27,6 +27,24 @@ test('shows what the page will hold', async () => {
   expect(screen.getByText('رسالة واحدة في آخر 7 أيام')).toBeOnTheScreen();
 });
 
+test('gives the counts in English too', async () => {
+  await renderReportScreen([
+    ...LOG,
+    createTimedEntry({ text: 'ساعدوني' }),
+    createTimedEntry({ text: 'ساعدوني' }),
+  ]);
+
+  for (const text of [
+    'Urgent messages: 2 in the last 7 days',
+    'Reported pain levels: 1 in the last 7 days',
+    'Where it hurt: none logged',
+    'Most frequent: 2',
+    'Latest messages: 4',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
 test('says that the report leaves the device only if shared or printed', async () => {
   await renderReportScreen();
 

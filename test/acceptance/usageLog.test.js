@@ -1,4 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { darkPalette } from '../../src/theme/palettes';
 import {
   createPainEntry,
   createTimedEntry,
@@ -62,6 +66,41 @@ describe('the list', () => {
     expect(screen.getByTestId('pain-chip')).toHaveStyle({
       backgroundColor: '#F4511E',
     });
+  });
+
+  test('labels a corrected pain level in both languages', async () => {
+    const time = getLocalTime(9, 2, 15);
+    await renderUsageLog([
+      createPainEntry(10, time),
+      createPainEntry(8, time + 5000),
+    ]);
+    const [latestRow, correctedRow] = screen.getAllByTestId('log-entry');
+
+    expect(correctedRow).toHaveTextContent(/ألمي 10 من 10.*صُحّح.*Corrected/);
+    expect(latestRow).not.toHaveTextContent(/Corrected/);
+  });
+
+  test.each(['ساعدوني', 'صدري يؤلمني'])(
+    'labels «%s» as urgent in both languages',
+    async text => {
+      await renderUsageLog([createTimedEntry({ text })]);
+
+      expect(screen.getByTestId('log-entry')).toHaveTextContent(/عاجل.*Urgent/);
+    },
+  );
+
+  test.each([
+    ['ساعدوني', 'an amber bell', 'phrase', BellRing, darkPalette.warning],
+    ['نعم', 'a tick', 'yesno', Check, darkPalette.primary],
+    ['لا', 'a red cross', 'yesno', X, darkPalette.error],
+  ])('gives «%s» %s', async (text, _, source, Icon, expectedColor) => {
+    await renderUsageLog([createTimedEntry({ source, text })], {
+      darkTheme: true,
+    });
+
+    expect(screen.getByTestId('log-entry').findByType(Icon).props.color).toBe(
+      expectedColor,
+    );
   });
 
   test('renders only the first screenful of 1,000 entries', async () => {

@@ -65,6 +65,62 @@ describe('deleting a row', () => {
   });
 });
 
+describe('undo', () => {
+  async function deleteRow(label) {
+    await pressButton(label);
+    await advanceTime(400);
+  }
+
+  test('restores only the last deleted row, even from an empty log', async () => {
+    const { storage } = await renderUsageLog(LOG);
+    await deleteRow(DELETE_WATER_LABEL);
+    await deleteRow(DELETE_COFFEE_LABEL);
+
+    await pressButton('تراجع');
+
+    expect(listTexts('log-text')).toEqual(['قهوة']);
+    expect((await readStoredDocument(storage)).log).toEqual([LOG[0]]);
+  });
+
+  test('is offered only once for a row', async () => {
+    await renderUsageLog(LOG);
+    await deleteRow(DELETE_WATER_LABEL);
+
+    await pressButton('تراجع');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('is offered for 10 s from the last deletion', async () => {
+    await renderUsageLog(LOG);
+    await deleteRow(DELETE_WATER_LABEL);
+    await pressButton(DELETE_COFFEE_LABEL);
+
+    await advanceTime(9999);
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+    await advanceTime(1);
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('ignores the second tap of a double tap on delete', async () => {
+    await renderUsageLog(LOG);
+
+    await pressButton(DELETE_WATER_LABEL);
+    await pressButton('تراجع');
+
+    expect(listTexts('log-text')).toEqual(['قهوة']);
+  });
+
+  test('is not offered after Clear all', async () => {
+    await renderUsageLog(LOG);
+    await deleteRow(DELETE_WATER_LABEL);
+
+    await clearAll();
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+});
+
 describe('clear all', () => {
   test('empties the log after confirmation', async () => {
     const { storage } = await renderUsageLog(LOG);

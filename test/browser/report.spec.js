@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import phrases from '../../src/data/phrases.json';
+import urgentPhrases from '../../src/data/urgentPhrases.json';
 import { createLogEntry, createRows } from '../fixtures/documents';
 import { openApp, openSettings, tapControls } from './support/app';
 import { test } from './support/test';
@@ -10,7 +12,18 @@ const WIDEST_TEXTS = ['ش', 'W', '😀', '﷽', 'ص', 'م', '@', 'س'].map(chara
   character.repeat(80),
 );
 
-// Every note of the page's first section at once.
+const BODY_PART_TEXTS = phrases
+  .filter(({ category, id }) => category === 'body_parts' && id !== 'bp_chest')
+  .map(({ textAr }) => textAr);
+
+const URGENT_TEXTS = [
+  'ساعدوني',
+  'صدري يؤلمني',
+  'لا أستطيع التنفس',
+  ...urgentPhrases.map(({ textAr }) => textAr),
+];
+
+// Every communication note at once.
 const FULLEST_SETTINGS = {
   oneHanded: true,
   fontStep: 5,
@@ -18,12 +31,14 @@ const FULLEST_SETTINGS = {
   logEnabled: false,
 };
 
-function createFullLog() {
+function createFullLog(urgentTexts) {
+  const olderTexts = [...urgentTexts, ...BODY_PART_TEXTS];
   return createRows(1000, id => {
     const index = Number(id);
     const spokenAt = new Date(
       Date.now() - (1000 - index) * 60000,
     ).toISOString();
+    const texts = index < 500 ? olderTexts : WIDEST_TEXTS;
     return index < 200
       ? createLogEntry(id, {
           spokenAt,
@@ -33,7 +48,7 @@ function createFullLog() {
       : createLogEntry(id, {
           spokenAt,
           source: 'spell',
-          text: WIDEST_TEXTS[index % WIDEST_TEXTS.length],
+          text: texts[index % texts.length],
         });
   });
 }
@@ -66,26 +81,34 @@ async function countPdfPages(printedPage, format) {
   return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 }
 
-test('prints the fullest report whole on one A4 or Letter page', async ({
-  page,
-}) => {
-  const printedPage = await openPrintedPage(
+for (const { urgentCount, expectedRowCount } of [
+  { urgentCount: 0, expectedRowCount: 19 },
+  { urgentCount: 2, expectedRowCount: 19 },
+  { urgentCount: 7, expectedRowCount: 18 },
+]) {
+  test(`prints the fullest report with ${urgentCount} urgent messages whole on one A4 or Letter page`, async ({
     page,
-    createFullLog(),
-    FULLEST_SETTINGS,
-  );
-  const overflow = await printedPage
-    .getByRole('main')
-    .evaluate(sheet => [
-      sheet.scrollWidth - sheet.clientWidth,
-      sheet.scrollHeight - sheet.clientHeight,
-    ]);
+  }) => {
+    const printedPage = await openPrintedPage(
+      page,
+      createFullLog(URGENT_TEXTS.slice(0, urgentCount)),
+      FULLEST_SETTINGS,
+    );
+    const overflow = await printedPage
+      .getByRole('main')
+      .evaluate(sheet => [
+        sheet.scrollWidth - sheet.clientWidth,
+        sheet.scrollHeight - sheet.clientHeight,
+      ]);
 
-  await expect(printedPage.getByRole('listitem')).toHaveCount(16);
-  expect(overflow).toEqual([0, 0]);
-  expect(await countPdfPages(printedPage, 'A4')).toBe(1);
-  expect(await countPdfPages(printedPage, 'Letter')).toBe(1);
-});
+    await expect(printedPage.getByRole('listitem')).toHaveCount(
+      expectedRowCount,
+    );
+    expect(overflow).toEqual([0, 0]);
+    expect(await countPdfPages(printedPage, 'A4')).toBe(1);
+    expect(await countPdfPages(printedPage, 'Letter')).toBe(1);
+  });
+}
 
 test('prints markup in a message as text', async ({ page }) => {
   const printedPage = await openPrintedPage(page, [

@@ -14,10 +14,13 @@ const ar = {
     spell: 'تهجئة',
     yesno: 'نعم / لا',
   },
+  statuses: { urgent: 'عاجل', corrected: 'صُحّح' },
   today: 'اليوم',
   yesterday: 'أمس',
   formatEntryDetail: (date, source) => `${formatTime(date)}، ${source}`,
   formatDeleteLabel: (text, date) => `حذف «${text}»، ${formatTime(date)}`,
+  entryDeleted: 'حُذفت الرسالة',
+  undo: 'تراجع',
   clearAll: 'مسح الكل',
   clearTitle: 'مسح السجل كله؟',
   clearMessage: 'تُحذف كل الرسائل المسجّلة من هذا الجهاز، ولا يمكن التراجع.',
@@ -35,8 +38,9 @@ const ar = {
     ranges: { day: '24 ساعة', week: '7 أيام' },
     now: 'الآن',
     weekdays: ['أحد', 'اثنين', 'ثلاثاء', 'أربعاء', 'خميس', 'جمعة', 'سبت'],
-    latest: 'الأخير',
     highest: 'الأعلى',
+    formatLatest: (level, time) => `آخر درجة ${level}/10 الساعة ${time}`,
+    formatPrevious: level => `، وقبلها\u00a0${level}/10`,
     formatEmpty: range => `لم تُذكر درجة ألم في آخر ${range}`,
     formatSummary: (range, { count, latest, highest }) =>
       `مخطط الألم في آخر ${range}. ذُكر الألم ${formatOccurrenceCount(count)}. ` +
@@ -53,9 +57,12 @@ const en = {
     spell: 'Spelled',
     yesno: 'Yes / No',
   },
+  statuses: { urgent: 'Urgent', corrected: 'Corrected' },
   today: 'Today',
   yesterday: 'Yesterday',
   formatEntryDetail: (date, source) => `${formatTime(date, 'en')}, ${source}`,
+  entryDeleted: 'Message deleted',
+  undo: 'Undo',
   clearAll: 'Clear all',
   clearTitle: 'Clear the whole log? This cannot be undone.',
   clearConfirm: 'Clear',
@@ -70,8 +77,9 @@ const en = {
     ranges: { day: '24 hours', week: '7 days' },
     now: 'Now',
     weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
-    latest: 'Latest',
     highest: 'Highest',
+    formatLatest: (level, time) => `Latest ${level}/10 at ${time}`,
+    formatPrevious: level => `; before\u00a0it\u00a0${level}/10`,
     formatEmpty: range => `No pain level logged in the last ${range}`,
   },
 };
@@ -103,6 +111,18 @@ function formatTimeLabel({ time, isNow }, range, language) {
     : chart.weekdays[date.getDay()];
 }
 
+/** Takes a `summarizePainReadings` result. Names the day unless it is that of `now`. */
+function formatLatestReadings({ latest, previous }, now, language) {
+  const { chart } = usageLog[language];
+  const date = new Date(latest.time);
+  const isToday = date.toDateString() === new Date(now).toDateString();
+  const daySuffix = isToday ? '' : ` (${formatDay(date, language)})`;
+  return (
+    chart.formatLatest(latest.level, formatTime(date, language) + daySuffix) +
+    (previous ? chart.formatPrevious(previous.level) : '')
+  );
+}
+
 function formatDayHeading(dayStart, now, language) {
   const getMidnight = dayOffset =>
     new Date(now).setHours(24 * dayOffset, 0, 0, 0);
@@ -115,4 +135,10 @@ function formatDayHeading(dayStart, now, language) {
   return formatDay(new Date(dayStart), language);
 }
 
-export const usageLog = { ar, en, formatDayHeading, formatTimeLabel };
+export const usageLog = {
+  ar,
+  en,
+  formatDayHeading,
+  formatLatestReadings,
+  formatTimeLabel,
+};

@@ -1,6 +1,8 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Clock from 'lucide-react-native/icons/clock';
 import Hand from 'lucide-react-native/icons/hand';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { Fragment } from 'react';
 import styled from 'styled-components/native';
@@ -13,39 +15,58 @@ import { strings } from '../../i18n/strings';
 import { PageThumbnail } from './PageThumbnail';
 
 const { ar, en } = strings.report;
-const { formatMessageCount } = strings.common;
 
 const Summary = styled(Row)`
   gap: 16px;
   padding: 16px;
 `;
 
-function listSections({
-  noteKeys,
-  painReadings,
-  frequentMessages,
-  latestEntries,
-}) {
+function formatWeekCount(texts, count) {
+  return texts.formatWeekScope(texts.formatMessageCount(count));
+}
+
+/** Each `formatDetail` takes the strings of one language, `ar` or `en`. */
+function listSections(content) {
+  const urgentCount = content.urgentMessages.reduce(
+    (sum, { count }) => sum + count,
+    0,
+  );
   return [
+    {
+      titleKey: 'urgent',
+      Icon: BellRing,
+      tone: urgentCount > 0 ? 'warning' : 'primary',
+      formatDetail: texts => formatWeekCount(texts, urgentCount),
+    },
     {
       titleKey: 'communication',
       Icon: Hand,
-      subtitle: noteKeys.map(noteKey => ar.notes[noteKey]).join(' '),
+      formatDetail: texts =>
+        content.noteKeys.map(noteKey => texts.notes[noteKey]).join(' '),
     },
     {
       titleKey: 'pain',
       Icon: ChartLine,
-      subtitle: ar.formatPainCount(painReadings.week.length),
+      formatDetail: texts =>
+        formatWeekCount(texts, content.painReadings.week.length),
+    },
+    {
+      titleKey: 'bodyParts',
+      Icon: PersonStanding,
+      formatDetail: texts =>
+        texts.formatMessageCount(content.bodyPartMessages.length),
     },
     {
       titleKey: 'frequent',
       Icon: Repeat,
-      subtitle: formatMessageCount(frequentMessages.length),
+      formatDetail: texts =>
+        texts.formatMessageCount(content.frequentMessages.length),
     },
     {
       titleKey: 'latest',
       Icon: Clock,
-      subtitle: formatMessageCount(latestEntries.length),
+      formatDetail: texts =>
+        texts.formatMessageCount(content.latestEntries.length),
     },
   ];
 }
@@ -62,14 +83,15 @@ export function ReportOutline({ content }) {
           <EnglishLine>{en.pageSummary}</EnglishLine>
         </Fill>
       </Summary>
-      {listSections(content).map(({ titleKey, Icon, subtitle }) => (
+      {listSections(content).map(({ titleKey, Icon, tone, formatDetail }) => (
         <Fragment key={titleKey}>
           <Divider />
           <ListRow
             Icon={Icon}
+            tone={tone}
             title={ar[titleKey]}
-            titleEn={en[titleKey]}
-            subtitle={subtitle}
+            titleEn={`${en[titleKey]}: ${formatDetail(en)}`}
+            subtitle={formatDetail(ar)}
           />
         </Fragment>
       ))}

@@ -18,13 +18,14 @@ const Target = styled(Touchable)`
 `;
 
 /** Its text size is fixed, so that the title beside it keeps one line on a small phone. */
-export function ClearLogButton() {
+export function ClearLogButton({ onClear }) {
   const { clearLog } = useAppActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmClear() {
     setIsConfirming(false);
     clearLog();
+    onClear();
   }
 
   return (

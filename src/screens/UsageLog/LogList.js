@@ -1,15 +1,16 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { Button } from '../../components/Button';
 import { useCarerContentStyle } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Flex';
-import { useAppActions } from '../../context/useAppActions';
 import { filterLog, groupLogByDay } from '../../domain/logSections';
-import { selectPainReadings } from '../../domain/painReadings';
+import {
+  findCorrectedEntryIds,
+  selectPainReadings,
+} from '../../domain/painReadings';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useDebounceInterval } from '../../hooks/useDebounceInterval';
 import { strings } from '../../i18n/strings';
 import { DayHeading } from './DayHeading';
 import { FilterChips } from './FilterChips';
@@ -24,32 +25,16 @@ const FILTERS_WITH_CHART = ['all', 'pain'];
 // The first render holds only the cells that fill a phone's screen.
 const INITIAL_CELL_COUNTS = { withChart: 4, withoutChart: 8 };
 
-/** One interval for the whole list, because the next row moves under the finger. */
-function useDebouncedDeletion() {
-  const { deleteLogEntry } = useAppActions();
-  const { startInterval, isWithinInterval } = useDebounceInterval();
-
-  return useCallback(
-    id => {
-      if (!isWithinInterval()) {
-        startInterval();
-        deleteLogEntry(id);
-      }
-    },
-    [deleteLogEntry, startInterval, isWithinInterval],
-  );
-}
-
-export function LogList({ log }) {
+export function LogList({ log, onDelete }) {
   const [filter, setFilter] = useState('all');
   const now = useCurrentTime();
-  const deleteEntry = useDebouncedDeletion();
   const contentStyle = useCarerContentStyle();
   const sections = useMemo(
     () => groupLogByDay(filterLog(log, filter)),
     [log, filter],
   );
   const painReadings = useMemo(() => selectPainReadings(log, now), [log, now]);
+  const correctedIds = useMemo(() => findCorrectedEntryIds(log), [log]);
   const hasChart =
     painReadings.week.length > 0 && FILTERS_WITH_CHART.includes(filter);
 
@@ -59,9 +44,10 @@ export function LogList({ log }) {
       renderItem={({ item, index, section }) => (
         <LogRow
           entry={item}
+          isCorrected={correctedIds.has(item.id)}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
-          onDelete={deleteEntry}
+          onDelete={onDelete}
         />
       )}
       renderSectionHeader={({ section }) => (

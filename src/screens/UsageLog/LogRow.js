@@ -1,9 +1,11 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
@@ -11,6 +13,7 @@ import { EnglishLine } from '../../components/EnglishLine';
 import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { Fill, Row } from '../../components/Flex';
+import { getEntryKind } from '../../domain/logEntryKinds';
 import { getEntryType } from '../../domain/logSections';
 import { findEnglishText } from '../../domain/phraseCatalog';
 import { strings } from '../../i18n/strings';
@@ -19,12 +22,23 @@ import { PainChip } from './PainChip';
 
 const { ar, en } = strings.usageLog;
 
-const SOURCE_ICONS = {
-  phrase: MessageSquare,
-  custom: Star,
-  pain: Gauge,
-  spell: Keyboard,
-  yesno: CheckCheck,
+const KIND_STYLES = {
+  phrase: { Icon: MessageSquare },
+  custom: { Icon: Star },
+  pain: { Icon: Gauge },
+  spell: { Icon: Keyboard },
+  yes: { Icon: Check },
+  no: { Icon: X, tone: 'error' },
+  urgent: {
+    Icon: BellRing,
+    tone: 'warning',
+    detailProps: { isBold: true, color: 'warning' },
+  },
+  corrected: {
+    Icon: Gauge,
+    textProps: { isBold: false, color: 'onSurfaceVariant' },
+    detailProps: { isBold: true, color: 'onSurface' },
+  },
 };
 
 // A virtualised list has no view around a section, so each row draws its own
@@ -53,36 +67,46 @@ const Details = styled(Row)`
 
 export const LogRow = memo(function LogRow({
   entry,
+  isCorrected,
   isFirst,
   isLast,
   onDelete,
 }) {
   const date = new Date(entry.spokenAt);
   const entryType = getEntryType(entry);
+  const kind = isCorrected ? 'corrected' : getEntryKind(entry);
+  const { Icon, tone, textProps, detailProps } = KIND_STYLES[kind];
+  const formatDetail = texts =>
+    texts.formatEntryDetail(
+      date,
+      texts.statuses[kind] ?? texts.filters[entryType],
+    );
 
   return (
     <Container testID="log-entry" $isFirst={isFirst} $isLast={isLast}>
-      <IconBadge Icon={SOURCE_ICONS[entry.source]} />
+      <IconBadge Icon={Icon} tone={tone} />
       <Content accessible>
-        <AppText testID="log-text" variant="title">
+        <AppText testID="log-text" variant="title" {...textProps}>
           {entry.text}
         </AppText>
-        <EnglishLine color="onSurface">{findEnglishText(entry)}</EnglishLine>
+        <EnglishLine color="onSurface" {...textProps}>
+          {findEnglishText(entry)}
+        </EnglishLine>
         <Details>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {ar.formatEntryDetail(date, ar.filters[entryType])}
+          <AppText variant="caption" color="onSurfaceVariant" {...detailProps}>
+            {formatDetail(ar)}
           </AppText>
-          <EnglishLine size={12}>
-            {en.formatEntryDetail(date, en.filters[entryType])}
+          <EnglishLine size={12} {...detailProps}>
+            {formatDetail(en)}
           </EnglishLine>
         </Details>
       </Content>
-      {entryType === 'pain' && <PainChip level={entry.painLevel} />}
+      {kind === 'pain' && <PainChip level={entry.painLevel} />}
       <IconButton
         testID="log-delete"
         Icon={Trash}
         label={ar.formatDeleteLabel(entry.text, date)}
-        onPress={() => onDelete(entry.id)}
+        onPress={() => onDelete(entry)}
       />
     </Container>
   );

@@ -4,11 +4,16 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EnglishLine } from '../../components/EnglishLine';
-import { Fill, Row } from '../../components/Flex';
-import { PAIN_RANGES } from '../../domain/painReadings';
+import { Column, Fill, Row } from '../../components/Flex';
+import {
+  PAIN_RANGES,
+  selectDefaultRange,
+  summarizePainReadings,
+} from '../../domain/painReadings';
 import { strings } from '../../i18n/strings';
 import { PainChart, PLOT_HEIGHT } from './PainChart';
 
+const { formatLatestReadings } = strings.usageLog;
 const ar = strings.usageLog.ar.chart;
 const en = strings.usageLog.en.chart;
 
@@ -32,10 +37,23 @@ const Placeholder = styled.View`
   justify-content: center;
 `;
 
-export function PainChartCard({ painReadings, now }) {
-  const [range, setRange] = useState(
-    painReadings.day.length > 0 ? 'day' : 'week',
+/** States the order in words, because an English reader expects time to run left to right. */
+function LatestReadings({ readings, now }) {
+  const summary = summarizePainReadings(readings);
+  return (
+    <Column>
+      <AppText variant="caption" isBold align="center">
+        {formatLatestReadings(summary, now, 'ar')}
+      </AppText>
+      <EnglishLine color="onSurface" align="center">
+        {formatLatestReadings(summary, now, 'en')}
+      </EnglishLine>
+    </Column>
   );
+}
+
+export function PainChartCard({ painReadings, now }) {
+  const [range, setRange] = useState(selectDefaultRange(painReadings));
   const readings = painReadings[range];
 
   return (
@@ -56,7 +74,10 @@ export function PainChartCard({ painReadings, now }) {
         />
       </Row>
       {readings.length > 0 ? (
-        <PainChart readings={readings} range={range} now={now} />
+        <>
+          <LatestReadings readings={readings} now={now} />
+          <PainChart readings={readings} range={range} now={now} />
+        </>
       ) : (
         <Placeholder>
           <AppText align="center">{ar.formatEmpty(ar.ranges[range])}</AppText>

@@ -1,6 +1,10 @@
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { DOT_DIAMETER, MARKER_RADIUS } from '../../domain/painChartGeometry';
+import {
+  DOT_DIAMETER,
+  MARKER_RADIUS,
+  RING_RADIUS,
+} from '../../domain/painChartGeometry';
 import { getPainColors } from '../../theme/palettes';
 import { fonts } from '../../theme/theme';
 
@@ -71,6 +75,14 @@ export function PainPlot({ geometry, width, height }) {
       {geometry.markers.map(point => (
         <Marker key={`${point.x} ${point.y}`} point={point} />
       ))}
+      <Circle
+        testID="pain-latest-ring"
+        cx={geometry.latestPoint.x}
+        cy={geometry.latestPoint.y}
+        r={RING_RADIUS}
+        stroke={colors.onSurface}
+        strokeWidth={2}
+      />
     </Svg>
   );
 }

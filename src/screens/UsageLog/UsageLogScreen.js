@@ -4,11 +4,14 @@ import { useDeferredValue } from 'react';
 import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Flex';
 import { useAppState } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';
 import { ClearLogButton } from './ClearLogButton';
 import { LogList } from './LogList';
 import { LogDisabledNotice } from './LogDisabledNotice';
+import { UndoBar } from './UndoBar';
+import { useUndoableDeletion } from './useUndoableDeletion';
 
 const { ar, en } = strings.usageLog;
 
@@ -17,6 +20,8 @@ export function UsageLogScreen({ navigation }) {
   const isEmpty = log.length === 0;
   // The frame commits first, so the screen slides in while the list renders.
   const isListMounted = useDeferredValue(true, false);
+  const { deletedEntry, deleteEntry, undoDeletion, dismissUndo } =
+    useUndoableDeletion();
 
   return (
     <CarerFrame
@@ -24,16 +29,25 @@ export function UsageLogScreen({ navigation }) {
       title={ar.title}
       titleEn={en.title}
       isScrollable={isEmpty}
-      action={!isEmpty && <ClearLogButton />}
+      action={!isEmpty && <ClearLogButton onClear={dismissUndo} />}
       footer={
-        <Button
-          testID="log-report"
-          variant="tonal"
-          Icon={FileText}
-          label={strings.report.ar.title}
-          labelEn={strings.report.en.title}
-          onPress={() => navigation.navigate('Report')}
-        />
+        <Column $gap={12}>
+          {deletedEntry && (
+            <UndoBar
+              key={deletedEntry.id}
+              onUndo={undoDeletion}
+              onTimeout={dismissUndo}
+            />
+          )}
+          <Button
+            testID="log-report"
+            variant="tonal"
+            Icon={FileText}
+            label={strings.report.ar.title}
+            labelEn={strings.report.en.title}
+            onPress={() => navigation.navigate('Report')}
+          />
+        </Column>
       }
     >
       {isEmpty ? (
@@ -47,7 +61,7 @@ export function UsageLogScreen({ navigation }) {
           />
         </>
       ) : (
-        isListMounted && <LogList log={log} />
+        isListMounted && <LogList log={log} onDelete={deleteEntry} />
       )}
     </CarerFrame>
   );

@@ -1,33 +1,27 @@
-import escapeHtml from 'escape-html';
-import { findEnglishText } from '../../domain/phraseCatalog';
 import { strings } from '../../i18n/strings';
 import { renderBilingualLine, renderTimestamp } from './markup';
+import {
+  renderCount,
+  renderGroupList,
+  renderList,
+  renderMessage,
+} from './messageList';
 
 const { report } = strings;
 
-/** The only function that writes users' text into the page. */
-function renderMessage(entry) {
-  const textEn = findEnglishText(entry);
-  const englishLine = textEn
-    ? `<br><bdi lang="en">${escapeHtml(textEn)}</bdi>`
-    : '';
-  return `<div class="message"><bdi class="spoken">${escapeHtml(entry.text)}</bdi>${englishLine}</div>`;
-}
-
-function renderList(rows) {
-  if (rows.length === 0) {
-    return renderBilingualLine(
-      'placeholder',
-      language => report[language].noMessages,
-    );
+export function renderUrgentSection({ urgentMessages }) {
+  if (urgentMessages.length === 0) {
+    return '';
   }
-  return `<ol>${rows.map(row => `<li>${row}</li>`).join('')}</ol>`;
+  const heading = renderBilingualLine('heading', language =>
+    report[language].formatWeekScope(report[language].urgent),
+  );
+  return `<section class="urgent">${heading}${renderGroupList(urgentMessages)}</section>`;
 }
 
 export function renderMessageSections({ frequentMessages, latestEntries }) {
   const frequentRows = frequentMessages.map(
-    ({ entry, count }) =>
-      `${renderMessage(entry)}<b class="chip" dir="ltr">×${count}</b>`,
+    ({ entry, count }) => renderMessage(entry) + renderCount(count),
   );
   const latestRows = latestEntries.map(
     entry => renderMessage(entry) + renderTimestamp(new Date(entry.spokenAt)),
@@ -41,7 +35,7 @@ export function renderMessageSections({ frequentMessages, latestEntries }) {
     </section>
     <section>
       ${renderBilingualLine('heading', language => report[language].latest)}
-      ${renderBilingualLine('caption', language => report[language].latestOrder)}
+      ${renderBilingualLine('caption', language => report[language].latestScope)}
       ${renderList(latestRows)}
     </section>
   </div>`;

@@ -1,6 +1,6 @@
 import { strings } from '../../i18n/strings';
 import { renderBilingualLine } from './markup';
-import { renderMessageSections } from './messageSections';
+import { renderMessageSections, renderUrgentSection } from './messageSections';
 import { renderPainSection } from './painSection';
 import { renderStyleSheet } from './styleSheet';
 
@@ -54,6 +54,7 @@ export function renderPage(content, fontData) {
 <body>
   <main>
     ${renderHeader(content)}
+    ${renderUrgentSection(content)}
     ${renderCommunicationSection(content)}
     ${renderPainSection(content)}
     ${renderMessageSections(content)}

@@ -46,18 +46,68 @@ test("escapes markup in a user's text", () => {
   expect(html).not.toContain('<img');
 });
 
-test('draws a chart for both ranges after pain today', () => {
-  expect(renderLog([createPainEntry(6)]).match(/<svg/g)).toHaveLength(2);
+test.each([
+  ['custom', 'Family phrase, not translated'],
+  ['spell', 'Spelled, not translated'],
+])('marks %s text as "%s"', (source, expectedText) => {
+  expect(renderLog([createTimedEntry({ source, text: 'أين مريم' })])).toContain(
+    expectedText,
+  );
 });
 
-test('replaces the 24-hour chart with a sentence when the pain is older', () => {
-  const html = renderLog([createPainEntry(6, getLocalTime(6, 9))]);
+test('puts an urgent message and its time before every other section', () => {
+  const html = renderLog([
+    createTimedEntry({ text: 'ساعدوني', time: getLocalTime(9, 2, 10) }),
+  ]);
+  const [firstSection] = html.match(/<section.*?<\/section>/s);
 
-  expect(html.match(/<svg/g)).toHaveLength(1);
-  expect(html).toContain('No pain level logged in the last 24 hours');
+  expect(firstSection).toMatch(/Urgent messages.*Help me.*2:10 AM/s);
 });
 
-test('replaces both charts with a sentence when no pain was logged', () => {
+test('has no urgent section without an urgent message', () => {
+  expect(renderLog([createTimedEntry()])).not.toContain('Urgent messages');
+});
+
+test('shows where it hurt, and when, with the chart', () => {
+  const html = renderLog([
+    createTimedEntry({ text: 'ظهري يؤلمني', time: getLocalTime(9, 2, 10) }),
+    createPainEntry(6),
+  ]);
+
+  expect(html).toMatch(
+    /<svg.*Where it hurt.*My back hurts.*2:10 AM.*Most frequent/s,
+  );
+});
+
+test('states the latest level and the one before it', () => {
+  const html = renderLog([
+    createPainEntry(4, getLocalTime(9, 1)),
+    createPainEntry(8, getLocalTime(9, 2, 15)),
+  ]);
+
+  expect(html).toMatch(/Latest 8\/10 at 2:15 AM; before\sit\s4\/10/);
+});
+
+test('rings one point of the chart', () => {
+  const html = renderLog([
+    createPainEntry(4, getLocalTime(9, 1)),
+    createPainEntry(8),
+  ]);
+
+  expect(html.match(/<circle class="ring" cx="\d+" cy="\d+"/g)).toHaveLength(1);
+});
+
+test('charts the last 24 hours after pain today', () => {
+  expect(renderLog([createPainEntry(6)])).toMatch(/Last 24 hours.*<svg/s);
+});
+
+test('charts the last 7 days when the pain is older', () => {
+  expect(renderLog([createPainEntry(6, getLocalTime(6, 9))])).toMatch(
+    /Last 7 days.*<svg/s,
+  );
+});
+
+test('replaces the chart with a sentence when no pain was logged', () => {
   const html = renderLog([createTimedEntry()]);
 
   expect(html).not.toContain('<svg');

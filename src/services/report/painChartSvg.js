@@ -2,6 +2,7 @@ import {
   computePainChartGeometry,
   DOT_DIAMETER,
   MARKER_RADIUS,
+  RING_RADIUS,
 } from '../../domain/painChartGeometry';
 import { strings } from '../../i18n/strings';
 import { getPainColors } from '../../theme/palettes';
@@ -51,5 +52,6 @@ export function renderPainChart({ readings, range, now }) {
     <path class="line" d="${geometry.linePath}"/>
     ${geometry.dotPaths.map(renderDots).join('')}
     ${geometry.markers.map(renderMarker).join('')}
+    <circle class="ring" cx="${geometry.latestPoint.x}" cy="${geometry.latestPoint.y}" r="${RING_RADIUS}"/>
   </svg>`;
 }

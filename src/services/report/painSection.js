@@ -1,53 +1,68 @@
-import { PAIN_RANGES, summarizePainReadings } from '../../domain/painReadings';
+import {
+  selectDefaultRange,
+  summarizePainReadings,
+} from '../../domain/painReadings';
 import { strings } from '../../i18n/strings';
 import { renderBilingualLine, renderPainChip, renderTimestamp } from './markup';
+import { renderGroupList } from './messageList';
 import { renderPainChart } from './painChartSvg';
 
 const { report, usageLog } = strings;
 
-function renderPlaceholder(range) {
-  return renderBilingualLine('placeholder', language => {
-    const { chart } = usageLog[language];
-    return chart.formatEmpty(chart.ranges[range]);
-  });
-}
-
-function renderReading(labelKey, { level, time }) {
+function renderHighestReading({ level, time }) {
   return `<div class="reading">
     ${renderPainChip(level)}
-    <span>${usageLog.ar.chart[labelKey]} / <span lang="en">${usageLog.en.chart[labelKey]}</span></span>
+    <span>${usageLog.ar.chart.highest} / <span lang="en">${usageLog.en.chart.highest}</span></span>
     ${renderTimestamp(new Date(time))}
   </div>`;
 }
 
-function renderCardBody({ readings, range, now }) {
+function renderChartSummary({ readings, now }) {
   if (readings.length === 0) {
-    return renderPlaceholder(range);
+    return '';
   }
-  const { latest, highest } = summarizePainReadings(readings);
+  const summary = summarizePainReadings(readings);
+  return (
+    renderBilingualLine('subheading', language =>
+      usageLog.formatLatestReadings(summary, now, language),
+    ) +
+    renderBilingualLine('caption', language => report[language].timeDirection)
+  );
+}
+
+function renderChartBody({ readings, range, now }) {
+  if (readings.length === 0) {
+    return renderBilingualLine('placeholder', language => {
+      const { chart } = usageLog[language];
+      return chart.formatEmpty(chart.ranges[range]);
+    });
+  }
   return (
     renderPainChart({ readings, range, now }) +
-    renderReading('latest', latest) +
-    renderReading('highest', highest)
+    renderHighestReading(summarizePainReadings(readings).highest)
   );
 }
 
-function renderCard({ painReadings, now }, range) {
-  const title = renderBilingualLine('subheading', language =>
-    report[language].formatRange(usageLog[language].chart.ranges[range]),
+function renderCard(getTitle, bodyHtml) {
+  return `<div class="card">${renderBilingualLine('subheading', getTitle)}${bodyHtml}</div>`;
+}
+
+export function renderPainSection({ painReadings, bodyPartMessages, now }) {
+  const range = selectDefaultRange(painReadings);
+  const readings = painReadings[range];
+  const chartCard = renderCard(
+    language =>
+      report[language].formatRange(usageLog[language].chart.ranges[range]),
+    renderChartBody({ readings, range, now }),
   );
-  return `<div class="card">${title}${renderCardBody({ readings: painReadings[range], range, now })}</div>`;
-}
+  const bodyPartCard = renderCard(
+    language => report[language].formatWeekScope(report[language].bodyParts),
+    renderGroupList(bodyPartMessages),
+  );
 
-function renderCards(content) {
-  return `${renderBilingualLine('caption', language => report[language].timeDirection)}
-    <div class="columns">${PAIN_RANGES.map(range => renderCard(content, range)).join('')}</div>`;
-}
-
-export function renderPainSection(content) {
-  const hasReadings = content.painReadings.week.length > 0;
   return `<section>
     ${renderBilingualLine('heading', language => report[language].pain)}
-    ${hasReadings ? renderCards(content) : renderPlaceholder('week')}
+    ${renderChartSummary({ readings, now })}
+    <div class="columns">${chartCard}${bodyPartCard}</div>
   </section>`;
 }

@@ -31,7 +31,7 @@ export function renderStyleSheet({ regular, bold }) {
   main {
     display: flex;
     flex-direction: column;
-    gap: 12px;
+    gap: 10px;
     width: ${SHEET_WIDTH}px;
     height: ${SHEET_HEIGHT}px;
     margin: 0 auto;
@@ -40,7 +40,7 @@ export function renderStyleSheet({ regular, bold }) {
   footer { margin-top: auto; padding-top: 4px; border-top: 1px solid ${colors.outline}; }
 
   .bilingual { display: flex; justify-content: space-between; padding-inline: 8px; white-space: nowrap; }
-  .columns { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 14px; }
+  .columns, .urgent ol { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); column-gap: 14px; }
   .title { color: ${colors.primary}; font-size: 24px; line-height: 34px; font-weight: 700; }
   .heading {
     margin-bottom: 3px;
@@ -50,14 +50,17 @@ export function renderStyleSheet({ regular, bold }) {
     line-height: 25px;
     font-weight: 700;
   }
+  .urgent .heading { background: ${colors.help}; }
   .subheading { font-weight: 700; }
-  .muted, .caption, .field, .placeholder { color: ${colors.onSurfaceVariant}; }
+  .muted, .caption, .field, .placeholder, .untranslated { color: ${colors.onSurfaceVariant}; }
   .caption { font-size: 10px; line-height: 16px; }
-  .note { font-size: 13px; line-height: 19px; }
-  .field { margin: 10px 8px 0; border-bottom: 1px solid ${colors.tileOutline}; }
+  .note { font-size: 13px; line-height: 18px; }
+  .field { margin: 8px 8px 0; border-bottom: 1px solid ${colors.tileOutline}; }
   .placeholder { flex: 1; flex-direction: column; align-items: center; justify-content: center; padding: 24px; }
   .timestamp { flex-direction: column; align-items: flex-end; margin-inline-start: auto; line-height: 14px; }
   .chip { min-width: 44px; margin-inline: 8px; border-radius: 10px; background: ${colors.surfaceVariant}; line-height: 20px; text-align: center; }
+  .count { min-width: 32px; padding-inline: 4px; }
+  .count:not(:last-child) { margin: 0; }
 
   .card { display: flex; flex-direction: column; margin-top: 3px; padding-top: 4px; border: 1px solid ${colors.outline}; border-radius: 10px; }
   .reading { display: flex; align-items: center; height: 32px; border-top: 1px solid ${colors.outline}; }
@@ -65,20 +68,24 @@ export function renderStyleSheet({ regular, bold }) {
   path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
   .grid { stroke: ${colors.outline}; }
   .line { stroke: ${colors.tileOutline}; stroke-width: 1.5; }
+  .ring { fill: none; stroke: ${colors.onSurface}; stroke-width: 2; }
   .marker { font-size: 12px; font-weight: 700; }
   .marker circle { stroke: ${colors.surface}; stroke-width: 1.5; }
 
-  li { display: flex; align-items: center; height: 41px; }
+  li { display: flex; align-items: center; min-height: 38px; padding-block: 1px; }
   li + li { border-top: 1px solid ${colors.outline}; }
-  .message {
+  .urgent li { margin-top: 3px; border: 1px solid ${colors.help}; border-radius: 7px; background: ${colors.warningContainer}; }
+  .message { flex: 1; min-width: 0; padding-inline-start: 8px; }
+  .spoken {
     display: -webkit-box;
-    flex: 1;
     overflow: hidden;
-    max-height: 36px;
-    padding-inline-start: 8px;
+    max-height: 32px;
+    line-height: 16px;
+    font-weight: 700;
     overflow-wrap: anywhere;
     -webkit-box-orient: vertical;
     -webkit-line-clamp: 2;
   }
-  .spoken { font-weight: 700; }`;
+  .translation { font-size: 11px; line-height: 15px; white-space: nowrap; }
+  .untranslated { font-size: 10px; line-height: 12px; }`;
 }
