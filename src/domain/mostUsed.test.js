@@ -40,6 +40,16 @@ test('halves the score of a phrase last used over 7 days ago', () => {
   ).toBe('abcdeg');
 });
 
+test('keeps half of the score of a phrase last used over 7 days ago', () => {
+  expect(
+    selectKeys(
+      ...TOP_FIVE,
+      createUsage('f', 101, WEEK_MS + 1),
+      createUsage('g', 50),
+    ),
+  ).toBe('abcdef');
+});
+
 test('gives a tie to the phrase used later', () => {
   expect(
     selectKeys(...TOP_FIVE, createUsage('f', 5, 1), createUsage('g', 5)),
