@@ -4,7 +4,11 @@ import {
   MAX_TEXT_LENGTH,
 } from './limits';
 import { BUNDLED_PHRASES, getCustomPhraseKey } from './phraseCatalog';
-import { isSamePhraseText, normalizePhraseText } from './phraseText';
+import {
+  isBlankPhraseText,
+  isSamePhraseText,
+  normalizePhraseText,
+} from './phraseText';
 
 /** A draft is a custom phrase in the editor; `id` is null until it is saved. */
 export function createDraft(textAr = '') {
@@ -35,7 +39,7 @@ export function isPhraseLimitReached(customPhrases) {
 /** Returns the error code that prevents saving `draft.textAr`, or null. */
 export function validateDraftText(draft, customPhrases) {
   const text = normalizePhraseText(draft.textAr);
-  if (text === '') {
+  if (isBlankPhraseText(text)) {
     return 'text_blank';
   }
   if (countCharacters(text) > MAX_TEXT_LENGTH) {

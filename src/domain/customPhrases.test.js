@@ -11,6 +11,10 @@ const RADIO = { ...createDraft('أريد المذياع'), id: 'radio' };
 describe('validateDraftText', () => {
   test.each([
     ['only invisible characters', ' \u200F\n', 'text_blank'],
+    ['only diacritics', '\u064E\u0651 \u064F', 'text_blank'],
+    ['only a diacritic on a tatweel', '\u0640\u064E', 'text_blank'],
+    ['only the presentation form of a diacritic', '\uFE76', 'text_blank'],
+    ['one letter with a diacritic', 'بَ', null],
     ['one character', 'آ', null],
     ['80 characters inside outer spaces', ` ${'ب'.repeat(80)} `, null],
     ['80 emoji', '😀'.repeat(80), null],

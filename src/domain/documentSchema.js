@@ -112,7 +112,8 @@ function parseRows(schema, keyName, input = []) {
  */
 export function parseDocument(text) {
   const input = parseJson(text);
-  if (typeof input?.version === 'number' && input.version > DOCUMENT_VERSION) {
+  // An unknown version of any type could be newer, so it is never overwritten.
+  if (input?.version !== undefined && input.version !== DOCUMENT_VERSION) {
     return { status: 'newer_version', document: createDefaultDocument() };
   }
   if (!isRecord(input) || !SECTION_NAMES.some(name => name in input)) {

@@ -49,6 +49,15 @@ test('recognises a newer version whatever its shape', () => {
   expect(parseValue({ version: 2, profiles: [] }).status).toBe('newer_version');
 });
 
+test.each(['2', '1.1', { major: 2 }, 0, null])(
+  'treats the unknown version %j as newer',
+  version => {
+    expect(parseValue({ ...fullFixture, version }).status).toBe(
+      'newer_version',
+    );
+  },
+);
+
 test.each([
   ['fontStep', 6, 3],
   ['fontStep', '4', 3],

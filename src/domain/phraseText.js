@@ -7,6 +7,7 @@ const ZERO_WIDTH_JOINERS =
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 // Text copied from a PDF has these positional glyphs instead of letters.
 const ARABIC_PRESENTATION_FORMS = /[\uFB50-\uFDCF\uFE80-\uFEFC]+/g;
+const ONLY_DIACRITICS_AND_TATWEEL = /^[\s\p{M}\u0640]*$/u;
 
 /** Converts pasted text to what typing the same words produces. */
 export function normalizePhraseText(text) {
@@ -16,6 +17,11 @@ export function normalizePhraseText(text) {
     .replace(ARABIC_PRESENTATION_FORMS, glyphs => glyphs.normalize('NFKC'))
     .replace(WHITESPACE_AND_CONTROLS, ' ')
     .trim();
+}
+
+/** Whether the normalized `text` has nothing to pronounce. */
+export function isBlankPhraseText(text) {
+  return ONLY_DIACRITICS_AND_TATWEEL.test(text.normalize('NFKC'));
 }
 
 /** Diacritics change the pronunciation, so they count; their order does not. */

@@ -23,6 +23,12 @@ function parseSnapshot(text) {
     : { settings: document.settings, customPhrases: document.customPhrases };
 }
 
+function hasNewerSnapshot(snapshotTexts) {
+  return Object.values(snapshotTexts ?? {}).some(
+    text => text !== null && parseDocument(text).status === 'newer_version',
+  );
+}
+
 /** Returns what `snapshot` holds and `document` lacks, or null. */
 function findLostData(snapshot, document) {
   if (snapshot === null) {
@@ -86,7 +92,10 @@ export function resolveStoredState(documentText, snapshotTexts) {
     recoverableSnapshot: null,
   };
 
-  if (status === 'newer_version') {
+  if (
+    status === 'newer_version' ||
+    (status !== 'valid' && hasNewerSnapshot(snapshotTexts))
+  ) {
     return { ...state, notice: 'newer_version', isReadOnly: true };
   }
   if (snapshotTexts === null) {

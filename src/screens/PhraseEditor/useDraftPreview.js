@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { countCharacters, MAX_TEXT_LENGTH } from '../../domain/limits';
-import { normalizePhraseText } from '../../domain/phraseText';
+import {
+  isBlankPhraseText,
+  normalizePhraseText,
+} from '../../domain/phraseText';
 import { useMessagePreview } from '../../hooks/useMessagePreview';
 
 /** Plays a draft as its tile would. */
@@ -11,7 +14,8 @@ export function useDraftPreview({ textAr, recording }) {
   // A replaced recording, or a closed editor, must not keep playing.
   useEffect(() => resetPreview, [resetPreview, recording]);
 
-  const isTextValid = text !== '' && countCharacters(text) <= MAX_TEXT_LENGTH;
+  const isTextValid =
+    !isBlankPhraseText(text) && countCharacters(text) <= MAX_TEXT_LENGTH;
 
   return {
     canPlay: isTextValid || recording !== null,

@@ -64,6 +64,7 @@ describe('reading', () => {
   test.each([
     ['read_failed', JSON.stringify(fullFixture), true],
     ['newer_version', '{"version":2}', false],
+    ['newer_version', '{"version":"2","log":[]}', false],
   ])(
     'runs from memory and never writes after %s',
     async (notice, text, shouldFailReads) => {

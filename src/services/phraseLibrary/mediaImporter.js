@@ -104,7 +104,8 @@ export function createMediaImporter({
 }
 
 function validateDuration(durationMs, extension) {
-  if (durationMs <= 0) {
+  // A file without audio frames measures 0, NaN or Infinity.
+  if (!Number.isFinite(durationMs) || durationMs <= 0) {
     return extension ? 'recording_unplayable' : 'recording_format_unknown';
   }
   return durationMs > MAX_RECORDING_DURATION_MS ? 'recording_too_long' : null;

@@ -67,10 +67,12 @@ test.each([
 
 test.each([
   [0, 'recording_unplayable'],
+  [NaN, 'recording_unplayable'],
+  [Infinity, 'recording_unplayable'],
   [30000, undefined],
   [30001, 'recording_too_long'],
 ])(
-  'gives a recording of %i ms the error code %s',
+  'gives a recording of %p ms the error code %s',
   async (durationMs, expected) => {
     const services = await launchLibrary();
     services.fakeSpeaker.setDurationMs(durationMs);
