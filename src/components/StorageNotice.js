@@ -14,47 +14,53 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { strings } from '../i18n/strings';
 import { radii } from '../theme/theme';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
 import { Fill, Row } from './Flex';
+import { SpeakerButton } from './speaker/SpeakerButton';
 
 const SLIDE_DURATION_MS = 200;
+const MAX_PANEL_WIDTH = 520;
+const PANEL_PADDING = 12;
+const PANEL_BORDER_WIDTH = 2;
 
 const Panel = styled.View`
-  width: 94%;
-  max-width: 520px;
-  padding-bottom: 12px;
-  padding-start: 16px;
-  border: 2px solid ${({ theme }) => theme.colors.warning};
+  width: ${({ $width }) => $width}px;
+  gap: ${GAP}px;
+  padding: ${PANEL_PADDING}px;
+  border: ${PANEL_BORDER_WIDTH}px solid ${({ theme }) => theme.colors.warning};
   border-radius: ${radii.card}px;
   background-color: ${({ theme }) => theme.colors.warningContainer};
-`;
-
-const Message = styled(AppText)`
-  margin-end: 16px;
 `;
 
 function NoticePanel({ title, message }) {
   const { documentStore } = useServices();
   const { colors } = useTheme();
+  const width = Math.min(useFrameLayout().fullWidth, MAX_PANEL_WIDTH);
   return (
-    <Panel testID="storage-notice" accessibilityRole="alert">
-      <Row $gap={8}>
+    <Panel
+      testID="storage-notice"
+      accessibilityRole="alert"
+      $width={width}
+      // If the toast's PanResponder took the touch, Android would cancel the
+      // button's gesture.
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+    >
+      <Row $gap={GAP}>
         <TriangleAlert size={24} color={colors.warning} />
         <Fill>
           <AppText variant="title" size={19}>
             {title}
           </AppText>
         </Fill>
-        <IconButton
-          Icon={X}
-          label={strings.common.close}
-          color="onSurface"
-          // The toast would otherwise take over a tap that moves 2 dp.
-          cancelable={false}
-          onPress={documentStore.dismissNotice}
-        />
       </Row>
-      <Message size={17}>{message}</Message>
+      <AppText size={17}>{message}</AppText>
+      <SpeakerButton
+        changesLayout
+        Icon={X}
+        label={strings.common.close}
+        width={width - 2 * (PANEL_PADDING + PANEL_BORDER_WIDTH)}
+        onPress={documentStore.dismissNotice}
+      />
     </Panel>
   );
 }

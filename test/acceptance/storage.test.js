@@ -2,12 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { strings } from '../../src/i18n/strings';
 import { READ_TIMEOUT_MS } from '../../src/services/document/documentStore';
+import { createFakeFiles } from '../fakes/fakeFiles';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import fullFixture from '../fixtures/documentV1Full.json';
 import {
   advanceTime,
+  getButton,
   openSettings,
   pressButton,
+  pressElement,
   pressTestId,
 } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
@@ -41,6 +44,17 @@ test('keeps the reset notice until it is dismissed', async () => {
   expect(queryNotice()).toBeNull();
 });
 
+test('a double tap on Close does not speak the control underneath', async () => {
+  const { speaker } = await renderWithStoredText('{');
+  const originY = 200;
+
+  await pressElement(getButton(strings.common.close), { originY });
+  await advanceTime(200);
+  await pressElement(screen.getByTestId('toolbar-yes'), { originY, x: 60 });
+
+  expect(speaker.calls).toEqual([]);
+});
+
 test('does not repeat the reset notice at the next launch', async () => {
   const app = await renderWithStoredText('{');
   await advanceTime(100);
@@ -54,6 +68,18 @@ test('asks for an update when the data is from a newer version', async () => {
   await renderWithStoredText('{"version":2}');
 
   expect(screen.getByText(notices.newer_version.message)).toBeOnTheScreen();
+});
+
+test('keeps the snapshot of a newer version when the document is corrupt', async () => {
+  const snapshotText = '{"version":"2","customPhrases":[]}';
+  const files = createFakeFiles();
+  await files.writeText('snapshot.json', snapshotText);
+  await renderApp({ storage: createFakeStorage('{'), files });
+
+  await pressTestId('toolbar-yes');
+  await advanceTime(100);
+
+  expect(await files.readText('snapshot.json')).toBe(snapshotText);
 });
 
 test('speaks although the stored data never loads', async () => {

@@ -84,3 +84,23 @@ test('keeps the notice between the gear and the bottom bar on a small phone', as
     .toBeGreaterThan(0);
   expect(await measureGap('storage-notice', 'toolbar-yes')).toBeGreaterThan(0);
 });
+
+test('dismisses the notice with a touch that drifts 30 dp', async ({
+  page,
+}) => {
+  await openApp(page);
+  await reloadWithCorruptDocument(page);
+  const closeButton = page.getByRole('button', { name: strings.common.close });
+  // A trial tap waits for the slide to end.
+  await closeButton.tap({ trial: true });
+  const { x, y } = await closeButton.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await dispatchTouch('touchStart', { x: x + 50, y: y + 10 });
+  await dispatchTouch('touchMove', { x: x + 50, y: y - 20 });
+  await dispatchTouch('touchEnd');
+
+  await expect(page.getByTestId('storage-notice')).toBeHidden();
+});
