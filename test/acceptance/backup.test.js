@@ -93,6 +93,32 @@ test('includes the log when the carer ticks it', async () => {
   expect(String(await exportFile(app))).toContain('رسالة خاصة');
 });
 
+describe('the note that the log was left out', () => {
+  test('follows a default export', async () => {
+    await exportFile(await openBackupScreen());
+
+    expect(screen.getByText(labels.logOmitted)).toBeOnTheScreen();
+  });
+
+  test('is absent when the carer ticks the log', async () => {
+    const app = await openBackupScreen();
+    await pressRole('checkbox', labels.includeLog);
+
+    await exportFile(app);
+
+    expect(screen.queryByText(labels.logOmitted)).toBeNull();
+  });
+
+  test('is absent when the export fails', async () => {
+    const { sharing } = await openBackupScreen();
+    jest.spyOn(sharing, 'shareFile').mockRejectedValue(new Error('EIO'));
+
+    await pressTestId('backup-export');
+
+    expect(screen.queryByText(labels.logOmitted)).toBeNull();
+  });
+});
+
 test('says what a backup holds and what it replaces', async () => {
   await pickFile(await openBackupScreen(), BACKUP_BYTES);
 

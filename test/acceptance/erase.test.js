@@ -18,6 +18,17 @@ async function answerEraseDialog(testID) {
   await pressTestId(testID);
 }
 
+test('advises making a backup before it erases', async () => {
+  await renderApp({ document: fullFixture });
+  await openSettings();
+
+  await pressButton(strings.storage.erase.title);
+
+  expect(
+    screen.getByText(strings.storage.erase.backupAdvice),
+  ).toBeOnTheScreen();
+});
+
 test('erases the stored data once the carer confirms', async () => {
   const { storage, files } = await renderApp({ document: fullFixture });
 

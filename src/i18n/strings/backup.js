@@ -18,12 +18,13 @@ export const backup = {
   recordings: 'التسجيلات',
 
   exportSection: 'حفظ نسخة',
-  exportTitle: 'كل شيء في ملف واحد',
-  exportHint: 'الإعدادات، والعبارات الخاصة، والأكثر استخدامًا',
+  exportTitle: 'العبارات والإعدادات',
+  exportHint: 'مع الصور والتسجيلات والأكثر استخدامًا',
   emptyTitle: 'لا عبارات خاصة بعد',
   emptyHint: 'تحفظ النسخة الإعدادات والأكثر استخدامًا',
   includeLog: 'تضمين سجل الاستخدام',
   export: 'حفظ نسخة ومشاركتها',
+  logOmitted: 'لم يُضمَّن فيها سجل الاستخدام.',
 
   importSection: 'استعادة نسخة',
   importTitle: 'من جهاز آخر أو نسخة سابقة',

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { OperationResultNotice } from '../../components/OperationResultNotice';
 import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
+import { Column } from '../../components/Flex';
 import { InlineNotice } from '../../components/InlineNotice';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useAppState } from '../../context/useAppState';
@@ -16,11 +17,18 @@ import { TaskProgress } from './TaskProgress';
 import { useBackupTask } from './useBackupTask';
 
 // Progress is not a modal: iOS would close a share sheet along with it.
-function renderFooter({ progress, resultCode, cancelTask }) {
+function renderFooter({ progress, resultCode, isLogOmitted, cancelTask }) {
   if (progress) {
     return <TaskProgress {...progress} onCancel={cancelTask} />;
   }
-  return resultCode && <OperationResultNotice resultCode={resultCode} />;
+  return (
+    resultCode && (
+      <Column $gap={8}>
+        <OperationResultNotice resultCode={resultCode} />
+        {isLogOmitted && <InlineNotice text={strings.backup.logOmitted} />}
+      </Column>
+    )
+  );
 }
 
 export function BackupScreen() {

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 
+const EXPORT_SUCCESS_CODES = ['exported', 'exported_with_missing_media'];
+
 /**
  * Runs one backup operation at a time, and cancels it when the screen closes.
  * At most one of `progress`, `backupFile` (to confirm) and `resultCode` is set.
@@ -31,9 +33,11 @@ export function useBackupTask() {
   }
 
   function exportBackup(includesLog) {
-    startTask('exporting', async task => ({
-      resultCode: await backup.exportBackup({ includesLog, ...task }),
-    }));
+    startTask('exporting', async task => {
+      const resultCode = await backup.exportBackup({ includesLog, ...task });
+      const isExported = EXPORT_SUCCESS_CODES.includes(resultCode);
+      return { resultCode, isLogOmitted: isExported && !includesLog };
+    });
   }
 
   function pickBackup() {

@@ -1,9 +1,11 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import styled from 'styled-components/native';
 
 import { OperationResultNotice } from '../../components/OperationResultNotice';
 import { Dialog } from '../../components/Dialog';
+import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n/strings';
@@ -46,7 +48,9 @@ export function EraseEverythingRow() {
         message={labels.confirmMessage}
         confirmLabel={labels.confirm}
         {...erase.dialogProps}
-      />
+      >
+        <InlineNotice Icon={Archive} text={labels.backupAdvice} />
+      </Dialog>
     </>
   );
 }
