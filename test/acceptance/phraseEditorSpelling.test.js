@@ -3,17 +3,24 @@ import { createCustomPhrase, createRows } from '../fixtures/documents';
 import { getStoredPhrases } from '../support/dataServices';
 import {
   advanceTime,
+  pressButton,
   pressElement,
   pressTestId,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
-async function renderEditorFromBoard(document) {
-  const app = await renderApp({ document });
-  for (const testID of ['home-spell', 'letter-أ', 'letter-خ', 'spell-save']) {
+async function openEditorFromBoard() {
+  for (const testID of ['home-spell', 'letter-أ', 'letter-خ']) {
     await pressTestId(testID);
     await advanceTime(500);
   }
+  await pressTestId('spell-save');
+}
+
+async function renderEditorFromBoard(document) {
+  const app = await renderApp({ document });
+  await openEditorFromBoard();
+  await advanceTime(500);
   return app;
 }
 
@@ -44,6 +51,40 @@ test('offers no system picker and no other carer screen', async () => {
     .map(({ props }) => props.accessibilityLabel);
 
   expect(labels).toEqual(['رجوع', 'استماع', 'اختيار رمز', 'إلغاء', 'حفظ']);
+});
+
+test('warns of a missing voice without a way to the sound check', async () => {
+  const { speaker } = await renderApp();
+  speaker.setVoiceInstalled(false);
+
+  await openEditorFromBoard();
+
+  expect(screen.getByTestId('missing-voice-notice')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('فحص الصوت')).toBeNull();
+});
+
+describe('the editor, which opens under the finger,', () => {
+  const queryChooserTitle = () =>
+    screen.queryByRole('header', { name: 'اختيار رمز' });
+
+  beforeEach(async () => {
+    await renderApp();
+    await openEditorFromBoard();
+  });
+
+  test('ignores a tap within its first 400 ms', async () => {
+    await advanceTime(399);
+    await pressButton('اختيار رمز');
+
+    expect(queryChooserTitle()).not.toBeOnTheScreen();
+  });
+
+  test('accepts a tap after 400 ms', async () => {
+    await advanceTime(400);
+    await pressButton('اختيار رمز');
+
+    expect(queryChooserTitle()).toBeOnTheScreen();
+  });
 });
 
 test('a double tap on Save does not say No on the board underneath', async () => {

@@ -144,9 +144,9 @@ describe('with 500 phrases', () => {
     expect(getButton('إضافة عبارة')).toBeEnabled();
   });
 
-  test('renders only the first rows', async () => {
+  test('renders only three rows in the first frame', async () => {
     await renderPhraseList(phrases);
 
-    expect(screen.getAllByTestId('custom-list-row').length).toBeLessThan(50);
+    expect(screen.getAllByTestId('custom-list-row').length).toBe(3);
   });
 });

@@ -7,6 +7,7 @@ import {
   readStoredDocument,
   tapControls,
 } from './support/app';
+import { spyOnDevice } from './support/deviceSpies';
 import { test } from './support/test';
 
 const EXIF_ROTATE_90 = 6;
@@ -58,6 +59,7 @@ async function readListPhoto(page) {
 }
 
 test.beforeEach(async ({ page }) => {
+  await spyOnDevice(page);
   await openPhraseList(page);
   await tapControls(page, 'custom-list-add');
 });

@@ -33,6 +33,8 @@ export const phraseEditor = {
     emptyHint:
       'يمكن إضافة أسماء الأهل والطلبات اليومية، ولكل عبارة صورة وصوت مألوف.',
     recordingBadge: 'تسجيل',
+    missingVoiceWarning:
+      'لم يُعثر على صوت عربي في الجهاز، فلن تُسمع العبارات التي ليس لها تسجيل.',
     formatEditLabel: text => `تعديل: ${text}`,
     formatDeleteLabel: text => `حذف: ${text}`,
     formatMediaUsage: byteCount =>
@@ -63,12 +65,16 @@ export const phraseEditor = {
     label: 'الصوت',
     device: 'صوت الجهاز',
     deviceHint: 'يقرأ النص كما كُتب',
+    missingVoiceHint: 'غير متاح بالعربية',
+    missingVoiceWarning:
+      'يمكن حفظ العبارة، لكنها لن تُسمع حتى يُثبَّت صوت عربي أو يُضاف تسجيل.',
     recording: 'تسجيل صوتي',
     formatDuration,
     preview: 'استماع',
     stopPreview: 'إيقاف',
     import: 'إضافة تسجيل بصوت مألوف',
     importHint: `ملف صوتي حتى ${maxDuration} و${maxRecordingSize}`,
+    importInstructions: 'يُسجَّل الصوت في تطبيق التسجيل بالهاتف، ثم يُختار ملفه.',
     importing: 'جارٍ فحص الملف…',
     replace: 'استبدال التسجيل',
     remove: 'إزالة التسجيل',

@@ -11,6 +11,7 @@ import { strings } from '../../i18n/strings';
 import { CategoryField } from './CategoryField';
 import { DiscardDialog } from './DiscardDialog';
 import { EditorFooter } from './EditorFooter';
+import { InitialTouchGuard } from './InitialTouchGuard';
 import { PictureField } from './PictureField';
 import { PreviewControl } from './PreviewControl';
 import { RecordingCheckDialog } from './RecordingCheckDialog';
@@ -75,57 +76,59 @@ export function PhraseEditorScreen({ navigation, route }) {
   }
 
   return (
-    <CarerFrame
-      testID="editor-screen"
-      title={draft.id ? labels.editTitle : labels.newTitle}
-      footer={
-        <EditorFooter
-          isOpenedBySpeaker={isOpenedBySpeaker}
-          errorCode={saveErrorCode}
-          isSaving={runningTask === 'save' || isSaved}
-          canSave={runningTask === null}
-          onSave={submitDraft}
-          onCancel={() => navigation.goBack()}
+    <InitialTouchGuard isEnabled={isOpenedBySpeaker}>
+      <CarerFrame
+        testID="editor-screen"
+        title={draft.id ? labels.editTitle : labels.newTitle}
+        footer={
+          <EditorFooter
+            isOpenedBySpeaker={isOpenedBySpeaker}
+            errorCode={saveErrorCode}
+            isSaving={runningTask === 'save' || isSaved}
+            canSave={runningTask === null}
+            onSave={submitDraft}
+            onCancel={() => navigation.goBack()}
+          />
+        }
+      >
+        <TextField
+          inputRef={inputRef}
+          value={draft.textAr}
+          errorCode={showsTextError ? textErrorCode : null}
+          onChangeText={textAr => updateDraft({ textAr })}
         />
-      }
-    >
-      <TextField
-        inputRef={inputRef}
-        value={draft.textAr}
-        errorCode={showsTextError ? textErrorCode : null}
-        onChangeText={textAr => updateDraft({ textAr })}
-      />
-      {!draft.recording && <PreviewControl preview={preview} />}
-      <CategoryField
-        value={draft.category}
-        onChange={category => updateDraft({ category })}
-      />
-      <PictureField
-        picture={draft.picture}
-        category={draft.category}
-        canImport={!isOpenedBySpeaker}
-        isImporting={runningTask === 'importPhoto'}
-        errorCode={picture.errorCode}
-        onImport={() => runTask('importPhoto', picture.importMedia)}
-        onChange={picture.changeMedia}
-      />
-      <VoiceField
-        recording={draft.recording}
-        preview={preview}
-        canImport={!isOpenedBySpeaker}
-        isImporting={runningTask === 'importRecording'}
-        errorCode={recording.errorCode}
-        onImport={() => runTask('importRecording', recording.importMedia)}
-        onRemove={() => recording.changeMedia(null)}
-      />
-      <RecordingCheckDialog
-        isVisible={isCheckingRecording}
-        draft={draft}
-        preview={preview}
-        onSave={startSave}
-        onDismiss={() => setIsCheckingRecording(false)}
-      />
-      <DiscardDialog hasUnsavedChanges={hasChanges && !isSaved} />
-    </CarerFrame>
+        {!draft.recording && <PreviewControl preview={preview} />}
+        <CategoryField
+          value={draft.category}
+          onChange={category => updateDraft({ category })}
+        />
+        <PictureField
+          picture={draft.picture}
+          category={draft.category}
+          canImport={!isOpenedBySpeaker}
+          isImporting={runningTask === 'importPhoto'}
+          errorCode={picture.errorCode}
+          onImport={() => runTask('importPhoto', picture.importMedia)}
+          onChange={picture.changeMedia}
+        />
+        <VoiceField
+          recording={draft.recording}
+          preview={preview}
+          isOpenedBySpeaker={isOpenedBySpeaker}
+          isImporting={runningTask === 'importRecording'}
+          errorCode={recording.errorCode}
+          onImport={() => runTask('importRecording', recording.importMedia)}
+          onRemove={() => recording.changeMedia(null)}
+        />
+        <RecordingCheckDialog
+          isVisible={isCheckingRecording}
+          draft={draft}
+          preview={preview}
+          onSave={startSave}
+          onDismiss={() => setIsCheckingRecording(false)}
+        />
+        <DiscardDialog hasUnsavedChanges={hasChanges && !isSaved} />
+      </CarerFrame>
+    </InitialTouchGuard>
   );
 }

@@ -10,15 +10,20 @@ import { Dialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineNotice } from '../../components/InlineNotice';
 import { Column } from '../../components/Flex';
+import { MissingVoiceNotice } from '../../components/MissingVoiceNotice';
 import { useServices } from '../../context/ServicesContext';
 import { useAppState } from '../../context/useAppState';
 import { isPhraseLimitReached } from '../../domain/customPhrases';
 import { useDebounceInterval } from '../../hooks/useDebounceInterval';
+import { useIsVoiceMissing } from '../../hooks/useIsVoiceMissing';
 import { strings } from '../../i18n/strings';
 import { PhraseListSummary } from './PhraseListSummary';
 import { PhraseRow } from './PhraseRow';
 
 const { list: labels, deletion, errors } = strings.phraseEditor;
+
+// The screen opens after the first batch; the others render as it slides in.
+const ROWS_PER_BATCH = 3;
 
 /** Returns a function that tells whether the editor has only just closed. */
 function useRefocusDebounce() {
@@ -47,6 +52,9 @@ export function PhraseListScreen({ navigation }) {
   const [phraseToDelete, setPhraseToDelete] = useState(null);
   const [deleteErrorCode, setDeleteErrorCode] = useState(null);
   const isLimitReached = isPhraseLimitReached(phrases);
+  const isVoiceMissing = useIsVoiceMissing();
+  const hasSilentPhrase =
+    isVoiceMissing && phrases.some(phrase => phrase.recording === null);
 
   const openEditor = useCallback(
     phrase => {
@@ -71,6 +79,15 @@ export function PhraseListScreen({ navigation }) {
     const { errorCode } = await phraseLibrary.deletePhrase(phraseToDelete.id);
     setDeleteErrorCode(errorCode);
   }
+
+  const header = (
+    <Column $gap={16}>
+      {hasSilentPhrase && (
+        <MissingVoiceNotice text={labels.missingVoiceWarning} />
+      )}
+      <PhraseListSummary phrases={phrases} />
+    </Column>
+  );
 
   const footer = (
     <Column $gap={12}>
@@ -108,8 +125,10 @@ export function PhraseListScreen({ navigation }) {
           ref={listRef}
           data={newestFirstPhrases}
           contentContainerStyle={contentStyle}
+          initialNumToRender={ROWS_PER_BATCH}
+          maxToRenderPerBatch={ROWS_PER_BATCH}
           windowSize={7}
-          ListHeaderComponent={<PhraseListSummary phrases={phrases} />}
+          ListHeaderComponent={header}
           renderItem={({ item }) => (
             <PhraseRow
               phrase={item}

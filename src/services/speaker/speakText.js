@@ -9,7 +9,7 @@ const MAX_CHARACTER_DURATION_MS = 1000;
 // The whole primary subtag, because `arn` (Mapuche) also starts with `ar`.
 const ARABIC_LANGUAGE_PATTERN = /^ara?([-_]|$)/i;
 
-async function findArabicVoice({ deviceSpeech, signal }) {
+export async function findArabicVoice({ deviceSpeech, signal }) {
   const voices = await waitWithTimeout(deviceSpeech.listOfflineVoices(), {
     timeoutMs: VOICE_QUERY_TIMEOUT_MS,
     signal,

@@ -1,6 +1,6 @@
 import { measureClipDuration, playClip } from './playClip';
 import { waitWithTimeout } from './waitWithTimeout';
-import { speakText } from './speakText';
+import { findArabicVoice, speakText } from './speakText';
 
 const PLAYBACK_RATES = { slow: 0.75, normal: 1 };
 // The lowest two of a phone's 15 or 16 volume steps.
@@ -74,9 +74,22 @@ export function createSpeaker({ audioPlayer, deviceSpeech }) {
     return (await getVolumeState()) === 'low';
   }
 
+  /** Also resolves false if the engine does not respond, since it cannot speak then. */
+  function hasArabicVoice() {
+    return findArabicVoice({ deviceSpeech }).then(Boolean, () => false);
+  }
+
   function measureDuration(audioSource) {
     return measureClipDuration({ audioPlayer, audioSource });
   }
 
-  return { prepare, speak, stop, getVolumeState, isVolumeLow, measureDuration };
+  return {
+    prepare,
+    speak,
+    stop,
+    getVolumeState,
+    isVolumeLow,
+    hasArabicVoice,
+    measureDuration,
+  };
 }

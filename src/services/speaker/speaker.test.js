@@ -125,3 +125,14 @@ test.each([
 
   expect(await speaker.isVolumeLow()).toBe(expected);
 });
+
+test('hasArabicVoice resolves false when the engine never responds', async () => {
+  jest
+    .spyOn(fake.deviceSpeech, 'listOfflineVoices')
+    .mockReturnValue(new Promise(() => {}));
+
+  const result = speaker.hasArabicVoice();
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe(false);
+});
