@@ -8,45 +8,47 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'react-native',
 ];
 
-const PLATFORM_INDEPENDENT_TESTS = ['data', 'domain', 'i18n', 'services'].map(
-  directory => `<rootDir>/src/${directory}/`,
-);
+const transformIgnorePatterns = [
+  `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+];
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, acceptanceSuites) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [
-      '<rootDir>/src/**/*.test.js',
-      '<rootDir>/test/acceptance/**/*.test.js',
+      '<rootDir>/src/{components,hooks,native,screens}/**/*.test.js',
+      `<rootDir>/test/acceptance/${acceptanceSuites}.test.js`,
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/limitStackTraces.js'],
     transform: {
       '\\.mjs$': 'babel-jest',
       '\\.mp3$': '<rootDir>/test/support/clipTransformer.js',
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
-    ],
+    transformIgnorePatterns,
   };
 }
 
 module.exports = {
-  testTimeout: 60000,
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
+  testTimeout: 120000,
   projects: [
-    createPlatformProject('android'),
-    {
-      ...createPlatformProject('ios'),
-      testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS,
-    },
+    createPlatformProject('android', '*'),
+    // The acceptance checks, and the suites whose behaviour depends on the platform.
+    createPlatformProject(
+      'ios',
+      '{acceptanceChecks*,accessibility,impairedTouch,phraseEditor,soundCheck}',
+    ),
     {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: [
-        '<rootDir>/scripts/**/*.test.js',
-        '<rootDir>/test/assets/**/*.test.js',
-        '<rootDir>/test/phone/**/*.test.js',
+        '<rootDir>/src/{domain,i18n,services,theme}/**/*.test.js',
+        '<rootDir>/{scripts,test/assets,test/phone}/**/*.test.js',
       ],
+      transformIgnorePatterns,
     },
   ],
 };

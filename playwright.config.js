@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./scripts/browser/findChromium');
 
@@ -9,7 +10,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   outputDir: 'build/browser-results',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   reporter: 'dot',
   timeout: 120000,
   expect: { timeout: 20000 },

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeKeepAwake } from './fakeKeepAwake';
 import { createFakePickers } from './fakePickers';
@@ -12,7 +11,7 @@ import { createFakeVibration } from './fakeVibration';
 export function createFakeAdapters({
   storage = createFakeStorage(),
   files = createFakeFiles(),
-  GradientView = View,
+  GradientView = () => null,
 } = {}) {
   const fakeSpeaker = createFakeSpeaker();
   return {

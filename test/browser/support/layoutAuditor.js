@@ -54,6 +54,8 @@ async function runSteps({ steps, auditOptions, findFaults }) {
 
 /** Takes `steps` in turn, paging to each control, and audits the screen after every tap. */
 export async function auditSteps(page, steps, auditOptions) {
+  // The audit reads geometry only, and a transparent page is not painted.
+  await page.addStyleTag({ content: 'html { opacity: 0 }' });
   await page.evaluate(installDebounceSkip);
   const findFaults = await page.evaluateHandle(`(${findLayoutFaults})`);
   return page.evaluate(runSteps, { steps, auditOptions, findFaults });
