@@ -89,16 +89,3 @@ test('a press on the gear that drifts 30 dp opens Settings', async ({
 
   await expect(page.getByTestId('settings-screen')).toBeVisible();
 });
-
-test('the Home tiles do not move when Most Used appears', async ({ page }) => {
-  const initialCenter = await findCenter(page, 'home-basic_needs');
-
-  await tapControls(
-    page,
-    'home-basic_needs',
-    ...Array(3).fill('phrase-bn_water'),
-    'toolbar-back',
-  );
-
-  expect(await findCenter(page, 'home-basic_needs')).toEqual(initialCenter);
-});

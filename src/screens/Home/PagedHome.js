@@ -12,6 +12,7 @@ import { enlargePictures } from '../../domain/layout/tileFace';
 import { computeTileGrid } from '../../domain/layout/tileGrid';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { formatTileLabel, listBundledLabels } from '../../i18n/tileLabels';
+import { EmptySlot } from './EmptySlot';
 import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
 
@@ -48,42 +49,63 @@ function computeHomeGrid(frame, mostUsedPhrases) {
   ]);
 }
 
+// While one page holds every tile, its spare cells come first, so that a new
+// Most Used phrase takes one of them and moves no other tile.
+function listEmptySlots(grid, tileCount) {
+  const slotCount =
+    grid.pageCount === 1 ? grid.columnCount * grid.rowsPerPage - tileCount : 0;
+  return Array.from({ length: slotCount }, (_, slotIndex) => ({
+    slotIndex,
+    label: '',
+  }));
+}
+
 export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
   const frame = useFrameLayout();
   const grid = useMemo(
     () => computeHomeGrid(frame, mostUsedPhrases),
     [frame, mostUsedPhrases],
   );
-  const items = [...mostUsedPhrases, ...SECTIONS];
-  const isPhrase = item => mostUsedPhrases.includes(item);
+  const items = [
+    ...mostUsedPhrases.map(phrase => ({
+      phrase,
+      label: formatTileLabel(phrase),
+    })),
+    ...listEmptySlots(grid, mostUsedPhrases.length + SECTIONS.length),
+    ...SECTIONS.map(section => ({ section, label: section.label })),
+  ];
   const pageItems = getPageItems(items, grid, pageIndex);
   const shape = enlargePictures(
     grid.shape,
-    pageItems.map(item =>
-      isPhrase(item) ? formatTileLabel(item) : item.label,
-    ),
+    pageItems.map(item => item.label),
   );
+
+  function renderItem({ phrase, section, slotIndex }) {
+    if (phrase) {
+      return (
+        <PhraseTile
+          key={phrase.phraseKey}
+          isMostUsed
+          phrase={phrase}
+          shape={shape}
+        />
+      );
+    }
+    if (section) {
+      return <MenuTile key={section.id} section={section} shape={shape} />;
+    }
+    return <EmptySlot key={slotIndex} shape={shape} />;
+  }
 
   return (
     <View style={frame.content}>
-      <HomeHeading hasMostUsed={pageItems.some(isPhrase)} />
+      <HomeHeading hasMostUsed={pageItems.some(item => item.phrase)} />
       <PagedGrid
         grid={grid}
         items={items}
         pageIndex={pageIndex}
         onPageChange={onPageChange}
-        renderItem={item =>
-          isPhrase(item) ? (
-            <PhraseTile
-              key={item.phraseKey}
-              isMostUsed
-              phrase={item}
-              shape={shape}
-            />
-          ) : (
-            <MenuTile key={item.id} section={item} shape={shape} />
-          )
-        }
+        renderItem={renderItem}
       />
     </View>
   );
