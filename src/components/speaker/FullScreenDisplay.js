@@ -11,6 +11,8 @@ import { InlineNotice } from '../InlineNotice';
 import { Toolbar } from './Toolbar';
 
 const PADDING = 16;
+// Four lines at the largest font step, as a narrow phone needs.
+const NOTICE_HEIGHT = 144;
 const MODAL_STYLE = { margin: 0 };
 
 // On Android a modal is a separate window, which needs its own gesture root.
@@ -24,22 +26,23 @@ const Content = styled.View`
   padding: ${PADDING}px;
 `;
 
-const NoticeOverlay = styled.View`
-  position: absolute;
-  top: 8px;
-  start: 0;
-  end: 0;
+const NoticeArea = styled.View`
+  height: ${NOTICE_HEIGHT}px;
+  margin: 0 -${PADDING}px;
 `;
 
-export function getDisplayContentSize({
-  fullWidth,
-  windowSize,
-  headerTop,
-  toolbarHeight,
-}) {
+/** The area left for the children of FullScreenDisplay. */
+export function useDisplayContentSize() {
+  const { fullWidth, windowSize, headerTop, toolbarHeight } = useFrameLayout();
+  const noticeHeight = useCaption().noticeCode ? NOTICE_HEIGHT : 0;
   return {
     width: fullWidth - 2 * PADDING,
-    height: windowSize.height - headerTop - toolbarHeight - 2 * PADDING,
+    height:
+      windowSize.height -
+      headerTop -
+      noticeHeight -
+      toolbarHeight -
+      2 * PADDING,
   };
 }
 
@@ -79,17 +82,17 @@ export function FullScreenDisplay({
             marginEnd: frame.margins.end,
           }}
         >
-          {children}
           {noticeCode && (
-            <NoticeOverlay>
+            <NoticeArea>
               <InlineNotice
                 tone="warning"
                 Icon={VolumeX}
                 text={strings.speaker.speechNotices[noticeCode]}
                 textEn={strings.speaker.speechNoticesEn[noticeCode]}
               />
-            </NoticeOverlay>
+            </NoticeArea>
           )}
+          {children}
         </Content>
         <Toolbar
           backButton="close"

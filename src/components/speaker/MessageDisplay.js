@@ -1,10 +1,9 @@
 import styled, { useTheme } from 'styled-components/native';
 import { fitFontSizeToBox } from '../../domain/textMetrics';
-import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { AppText } from '../AppText';
 import { EnglishLine } from '../EnglishLine';
 import { PhrasePicture } from '../PhrasePicture';
-import { FullScreenDisplay, getDisplayContentSize } from './FullScreenDisplay';
+import { FullScreenDisplay, useDisplayContentSize } from './FullScreenDisplay';
 
 const PictureRow = styled.View`
   align-items: center;
@@ -14,7 +13,7 @@ const PictureRow = styled.View`
 /** The message as large as the screen allows, for a noisy ward. */
 export function MessageDisplay({ message, onClose }) {
   const { colors } = useTheme();
-  const { width, height } = getDisplayContentSize(useFrameLayout());
+  const { width, height } = useDisplayContentSize();
   const fontSize = fitFontSizeToBox(message.text, Math.floor(height / 9), {
     width,
     height: height / 2,

@@ -4,10 +4,9 @@ import { EnglishLine } from '../../components/EnglishLine';
 import { PainFace } from './PainFace';
 import {
   FullScreenDisplay,
-  getDisplayContentSize,
+  useDisplayContentSize,
 } from '../../components/speaker/FullScreenDisplay';
 import { useElapsedFraction } from '../../hooks/useElapsedFraction';
-import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useTimeout } from '../../hooks/useTimeout';
 import { formatArabicIndicDigits } from '../../i18n/formatDigits';
 import { getPainColors } from '../../theme/palettes';
@@ -35,7 +34,7 @@ function Countdown({ color, width }) {
 
 /** The pain level full-screen for 5 s, so that a clinician can read it. */
 export function PainDisplay({ message, onClose }) {
-  const { width, height } = getDisplayContentSize(useFrameLayout());
+  const { width, height } = useDisplayContentSize();
   const { fill, text } = getPainColors(message.painLevel);
   // One hundredth of the height that the content may take at this width.
   const unit = Math.min(height, 2 * width) / 100;
