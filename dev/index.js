@@ -15,6 +15,10 @@ import { loadFonts } from './loadFonts';
 import { PreviewWindow } from './PreviewWindow';
 import { createSampleDocument } from './sampleData';
 
+// React Native has these, and Safari does not.
+window.requestIdleCallback ??= setTimeout;
+window.cancelIdleCallback ??= clearTimeout;
+
 async function startPreview() {
   const query = new URLSearchParams(window.location.search);
   if (query.has('sample') && (await storage.getItem(DOCUMENT_KEY)) === null) {

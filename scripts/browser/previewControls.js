@@ -14,14 +14,21 @@ function installDebounceSkip() {
   };
 }
 
-/** Screens lower in the stack stay in the page, hidden, with their test IDs. */
+/** Hidden screens and pages stay in the document, with their test IDs. */
 function findVisible(page, testId) {
-  return page.getByTestId(testId).filter({ visible: true });
+  return page
+    .getByTestId(testId)
+    .and(page.locator('[data-testid]:not([aria-hidden=true] *)'));
 }
 
 async function findCenter(page, testId) {
   const { x, y, width, height } = await findVisible(page, testId).boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Numbers is the last section to be preloaded. */
+function waitForPreloading(page) {
+  return page.getByTestId('phrase-nm_1').waitFor({ state: 'attached' });
 }
 
 async function openSettings(page) {
@@ -31,4 +38,10 @@ async function openSettings(page) {
   await page.mouse.up();
 }
 
-module.exports = { findCenter, findVisible, installDebounceSkip, openSettings };
+module.exports = {
+  findCenter,
+  findVisible,
+  installDebounceSkip,
+  openSettings,
+  waitForPreloading,
+};

@@ -91,10 +91,14 @@ export function getCustomPhraseKey(id) {
   return `c:${id}`;
 }
 
-/** Every phrase in catalogue order: bundled first, then custom. */
-export function listPhrases(customPhrases) {
-  return BUNDLED_PHRASES.concat(
-    customPhrases.map(({ id, textAr, category, picture, recording }) =>
+// An unchanged row keeps its phrase object, so that its tile does not render again.
+const phrasesByRow = new WeakMap();
+
+function getCustomPhrase(row) {
+  if (!phrasesByRow.has(row)) {
+    const { id, textAr, category, picture, recording } = row;
+    phrasesByRow.set(
+      row,
       createMessage({
         source: 'custom',
         phraseKey: getCustomPhraseKey(id),
@@ -103,8 +107,14 @@ export function listPhrases(customPhrases) {
         picture,
         recording,
       }),
-    ),
-  );
+    );
+  }
+  return phrasesByRow.get(row);
+}
+
+/** Every phrase in catalogue order: bundled first, then custom. */
+export function listPhrases(customPhrases) {
+  return BUNDLED_PHRASES.concat(customPhrases.map(getCustomPhrase));
 }
 
 /** The category 'mine' holds every custom phrase, whatever its own category. */

@@ -1,4 +1,5 @@
 import { useEffect, useId, useRef, useState } from 'react';
+import { useLayer } from '../context/LayerContext';
 import { useServices } from '../context/ServicesContext';
 import { isReleasedOnTarget } from '../domain/tapRules';
 import { useTouchGesture } from './useTouchGesture';
@@ -8,6 +9,7 @@ const FLASH_DURATION_MS = 300;
 /** Turns the touches on one speaker control into debounced taps, with vibration and a flash. */
 export function useTap({ width, height, disabled, changesLayout, onPress }) {
   const { tapFilter, vibration, documentStore } = useServices();
+  const { getIsVisible } = useLayer();
   const targetId = useId();
   const contactRef = useRef(null);
   const flashTimerRef = useRef(null);
@@ -22,7 +24,8 @@ export function useTap({ width, height, disabled, changesLayout, onPress }) {
       changesLayout,
       endTime: performance.now(),
     };
-    if (disabled || !tapFilter.acceptTap(tap)) {
+    // A finger can still be down on a control when its screen or page is hidden.
+    if (disabled || !getIsVisible() || !tapFilter.acceptTap(tap)) {
       return;
     }
     onPress();

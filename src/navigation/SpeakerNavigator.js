@@ -1,65 +1,67 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+import { findSection } from '../components/speaker/sections';
+import { SpeakerFrame } from '../components/speaker/SpeakerFrame';
 import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../context/useAppState';
-import { useFrameLayout } from '../hooks/useFrameLayout';
-import { CategoryScreen } from '../screens/Category/CategoryScreen';
-import { HomeScreen } from '../screens/Home/HomeScreen';
-import { PainScaleScreen } from '../screens/PainScale/PainScaleScreen';
-import { SpellingScreen } from '../screens/Spelling/SpellingScreen';
-import { UrgentScreen } from '../screens/Urgent/UrgentScreen';
 import { YesNoScreen } from '../screens/YesNo/YesNoScreen';
-import { SpeakerLayout } from './SpeakerLayout';
+import { SectionLayers } from './SectionLayers';
 
-const Stack = createNativeStackNavigator();
+function useSystemBack() {
+  const { routeStore } = useServices();
 
-function renderLayout(layoutProps) {
-  return <SpeakerLayout {...layoutProps} />;
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          routeStore.goBack();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [routeStore]),
+  );
 }
 
-export function SpeakerNavigator() {
-  const { captionStore } = useServices();
+/** Replaces the caption with the title of each section that opens, and announces it. */
+function useSectionTitles() {
+  const { captionStore, routeStore } = useServices();
+
+  useFocusEffect(captionStore.clear);
+  useEffect(
+    () =>
+      routeStore.subscribeToSection(sectionId => {
+        // Urgent opens with the help call, which must be seen and heard.
+        if (sectionId !== 'urgent') {
+          captionStore.clear();
+          AccessibilityInfo.announceForAccessibility(
+            findSection(sectionId).title,
+          );
+        }
+      }),
+    [captionStore, routeStore],
+  );
+}
+
+/** The one route of the native stack that holds every speaker screen. */
+export function SpeakerNavigator({ navigation }) {
+  const { captionStore, routeStore } = useServices();
   const isLocked = useSetting('yesNoOnly');
-  const { contentStart } = useFrameLayout();
+  useSystemBack();
+  useSectionTitles();
+  // Home follows the end of the Yes/No mode, and a retry after a crash.
+  useEffect(() => routeStore.reset, [routeStore, isLocked]);
 
-  // A transition would swallow taps, and a swipe would turn a sliding tap into Back.
-  const screenOptions = {
-    animation: 'none',
-    gestureEnabled: false,
-    headerShown: false,
-    contentStyle: { paddingStart: contentStart },
-  };
-
-  // Urgent opens with the help call, whose caption must stay.
-  function getScreenListeners({ route }) {
-    return route.name === 'Urgent' ? {} : { focus: captionStore.clear };
+  function openSettings() {
+    captionStore.clear();
+    navigation.navigate('Settings');
   }
 
   return (
-    <Stack.Navigator
-      layout={renderLayout}
-      screenListeners={getScreenListeners}
-      screenOptions={screenOptions}
-    >
-      {isLocked ? (
-        <Stack.Screen name="LockedYesNo" component={YesNoScreen} />
-      ) : (
-        <>
-          <Stack.Screen
-            name="Home"
-            component={HomeScreen}
-            initialParams={{ sectionId: 'home', pageIndex: 0 }}
-          />
-          <Stack.Screen name="Category" component={CategoryScreen} />
-          <Stack.Screen name="PainScale" component={PainScaleScreen} />
-          <Stack.Screen name="Spelling" component={SpellingScreen} />
-          <Stack.Screen name="YesNo" component={YesNoScreen} />
-          <Stack.Screen
-            name="Urgent"
-            component={UrgentScreen}
-            initialParams={{ sectionId: 'urgent' }}
-          />
-        </>
-      )}
-    </Stack.Navigator>
+    <SpeakerFrame isLocked={isLocked} onOpenSettings={openSettings}>
+      {isLocked ? <YesNoScreen /> : <SectionLayers />}
+    </SpeakerFrame>
   );
 }

@@ -5,6 +5,7 @@ import { createDataMaintenance } from './dataMaintenance';
 import { createDocumentStore } from './document/documentStore';
 import { createPhraseLibrary } from './phraseLibrary/phraseLibrary';
 import { createReport } from './report/report';
+import { createRouteStore } from './routeStore';
 import { createSpeaker } from './speaker/speaker';
 import { createSpellingStore } from './spellingStore';
 import { createTapFilter } from './tapFilter';
@@ -23,6 +24,7 @@ export function createServices(adapters) {
   } = adapters;
 
   const captionStore = createCaptionStore();
+  const routeStore = createRouteStore();
   const spellingStore = createSpellingStore();
   const tapFilter = createTapFilter();
   const speaker = createSpeaker({ audioPlayer, deviceSpeech });
@@ -67,6 +69,7 @@ export function createServices(adapters) {
     documentStore,
     phraseLibrary,
     report,
+    routeStore,
     speaker,
     spellingStore,
     tapFilter,

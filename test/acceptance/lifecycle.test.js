@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeStorage } from '../fakes/fakeStorage';
+import { runIdleCallbacks } from '../support/idleCallbacks';
 import {
   getButton,
   openSettings,
@@ -72,6 +73,14 @@ describe('after a rendering error', () => {
       'standard/answer_yes.mp3',
       'standard/answer_no.mp3',
     ]);
+  });
+
+  test('in a preloaded section, Home stays usable', async () => {
+    await renderApp({ GradientView: BrokenGradientView });
+
+    await runIdleCallbacks();
+
+    expect(getButton('احتياجاتي')).toBeOnTheScreen();
   });
 
   test('retry returns to Home', async () => {

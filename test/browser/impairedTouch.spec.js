@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   findCenter,
+  findVisible,
   openApp,
   readStoredDocument,
   tapControls,
@@ -58,7 +59,7 @@ test('a double tap on a category opens it and speaks nothing', async ({
 
   await page.mouse.dblclick(x, y);
 
-  await expect(page.getByTestId('phrase-bn_water')).toBeVisible();
+  await expect(findVisible(page, 'phrase-bn_water')).toBeVisible();
   expect(await readLoggedTexts(page)).toEqual([]);
 });
 

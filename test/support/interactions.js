@@ -70,6 +70,13 @@ export async function pressButtons(names) {
   }
 }
 
+export async function pressTestIds(testIDs) {
+  for (const testID of testIDs) {
+    await pressTestId(testID);
+    await advanceTime(500);
+  }
+}
+
 export async function holdElement(element, durationMs) {
   await fireTouch(element, 'down');
   await advanceTime(durationMs);

@@ -4,6 +4,7 @@ import { App } from '../../src/App';
 import { createFakeAdapters } from '../fakes/fakeAdapters';
 import { createFakeStorage } from '../fakes/fakeStorage';
 import { createDocument } from '../fixtures/documents';
+import './idleCallbacks';
 import './ignoreModalWarning';
 import { advanceTime, pressTestId, turnPage } from './interactions';
 

@@ -36,11 +36,8 @@ export function AnswerTiles({ width, height }) {
   );
 
   return (
-    <GridRows
-      items={ANSWERS}
-      columnCount={grid.columnCount}
-      gap={grid.gap}
-      renderItem={({ name, Icon, message }) => (
+    <GridRows columnCount={grid.columnCount} gap={grid.gap}>
+      {ANSWERS.map(({ name, Icon, message }) => (
         <TapTarget
           key={name}
           label={message.text}
@@ -65,7 +62,7 @@ export function AnswerTiles({ width, height }) {
             {message.text}
           </AppText>
         </TapTarget>
-      )}
-    />
+      ))}
+    </GridRows>
   );
 }

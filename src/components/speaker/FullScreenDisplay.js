@@ -1,8 +1,6 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useContext } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
-import { OpenUrgentContext } from '../../context/OpenUrgentContext';
 import { useCaption } from '../../context/useCaption';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
@@ -58,12 +56,6 @@ export function FullScreenDisplay({
 }) {
   const frame = useFrameLayout();
   const { noticeCode } = useCaption();
-  const openUrgent = useContext(OpenUrgentContext);
-
-  function closeAndOpenUrgent() {
-    onClose();
-    openUrgent();
-  }
 
   return (
     <AppModal style={MODAL_STYLE} hasBackdrop={false} onClose={onClose}>
@@ -94,11 +86,7 @@ export function FullScreenDisplay({
           )}
           {children}
         </Content>
-        <Toolbar
-          backButton="close"
-          onBack={onClose}
-          onHelp={closeAndOpenUrgent}
-        />
+        <Toolbar backButton="close" onBack={onClose} onHelp={onClose} />
       </Screen>
     </AppModal>
   );

@@ -1,18 +1,18 @@
 import { Column, Row } from '../Flex';
 
-// Explicit rows, because flex-wrap drops a column when fractional widths round up.
-export function GridRows({ items, columnCount, gap, renderItem }) {
+/** `children` is an array of cells. The rows are explicit, because flex-wrap drops a column when fractional widths round up. */
+export function GridRows({ columnCount, gap, children }) {
   const rows = Array.from(
-    { length: Math.ceil(items.length / columnCount) },
+    { length: Math.ceil(children.length / columnCount) },
     (_, rowIndex) =>
-      items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+      children.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 
   return (
     <Column $gap={gap}>
-      {rows.map((rowItems, rowIndex) => (
+      {rows.map((cells, rowIndex) => (
         <Row key={rowIndex} $gap={gap}>
-          {rowItems.map(renderItem)}
+          {cells}
         </Row>
       ))}
     </Column>

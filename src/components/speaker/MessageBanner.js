@@ -16,6 +16,7 @@ import {
 } from '../../domain/layout/bannerLayout';
 import { isCaptionTruncated } from '../../domain/layout/captionLayout';
 import { GAP } from '../../domain/layout/sizes';
+import { useCaptionLayout } from '../../hooks/useCaptionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';
@@ -121,7 +122,8 @@ function Banner({ message, noticeCode }) {
  * tile or caption. After a failure it stays until a tap, another message or
  * another screen; otherwise it also leaves by itself, because it covers tiles.
  */
-export function MessageBanner({ captionLayout }) {
+export function MessageBanner() {
+  const captionLayout = useCaptionLayout();
   const { captionStore } = useServices();
   const caption = useCaption();
   const { message, noticeCode, isTileTruncated, isBannerDismissed } = caption;

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useServices } from '../../context/ServicesContext';
 import { divideLength } from '../../domain/layout/gridLayout';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { strings } from '../../i18n/strings';
@@ -10,7 +11,8 @@ import { SpeakerButton } from './SpeakerButton';
 const POSITION_WIDTH = 96;
 
 /** `describeHiddenItems(direction, targetIndex)` optionally gives a button `{ text, picture }`. */
-export function Pager({ grid, pageIndex, onPageChange, describeHiddenItems }) {
+export function Pager({ grid, pageIndex, describeHiddenItems }) {
+  const { routeStore } = useServices();
   const { paging } = strings.speaker;
   const buttonSize = grid.hasSidePager
     ? { width: BUTTON_SIZE, height: divideLength(grid.height, 2, grid.gap) }
@@ -39,7 +41,7 @@ export function Pager({ grid, pageIndex, onPageChange, describeHiddenItems }) {
         variantName="pager"
         disabled={!hasTarget}
         testID={`page-${direction}`}
-        onPress={() => onPageChange(targetIndex)}
+        onPress={() => routeStore.setPageIndex(targetIndex)}
       />
     );
   }

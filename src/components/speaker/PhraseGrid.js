@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react';
-import { getPageItems } from '../../domain/layout/gridLayout';
+import { useMemo } from 'react';
 import { enlargePictures } from '../../domain/layout/tileFace';
 import { computeTileGrid } from '../../domain/layout/tileGrid';
 import { FONT_STEPS } from '../../domain/layout/sizes';
@@ -15,9 +14,8 @@ function listSizingLabels(phrases) {
   return labels.length > 0 ? labels : listBundledLabels(BUNDLED_PHRASES);
 }
 
-export function PhraseGrid({ phrases }) {
+export function PhraseGrid({ routeId, phrases }) {
   const frame = useFrameLayout();
-  const [pageIndex, setPageIndex] = useState(0);
   const grid = useMemo(
     () =>
       computeTileGrid({
@@ -28,20 +26,20 @@ export function PhraseGrid({ phrases }) {
       }),
     [frame, phrases],
   );
-  const pageLabels = getPageItems(phrases, grid, pageIndex).map(
-    formatTileLabel,
-  );
-  const shape = enlargePictures(grid.shape, pageLabels);
+
+  function renderCells(pagePhrases) {
+    const shape = enlargePictures(grid.shape, pagePhrases.map(formatTileLabel));
+    return pagePhrases.map(phrase => (
+      <PhraseTile key={phrase.phraseKey} phrase={phrase} shape={shape} />
+    ));
+  }
 
   return (
     <PagedGrid
+      routeId={routeId}
       grid={grid}
       items={phrases}
-      pageIndex={pageIndex}
-      onPageChange={setPageIndex}
-      renderItem={phrase => (
-        <PhraseTile key={phrase.phraseKey} phrase={phrase} shape={shape} />
-      )}
+      renderCells={renderCells}
     />
   );
 }

@@ -1,9 +1,15 @@
 import styled from 'styled-components/native';
 import { useCaption } from '../../context/useCaption';
+import { useSectionId } from '../../context/useRoutes';
+import { GAP } from '../../domain/layout/sizes';
 import { countLines } from '../../domain/textMetrics';
+import { useCaptionLayout } from '../../hooks/useCaptionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { PhrasePicture } from '../PhrasePicture';
 import { CaptionText } from './CaptionText';
+import { Greeting } from './Greeting';
+import { findSection } from './sections';
+import { SpellingStrip } from './SpellingStrip';
 
 const Area = styled.View`
   justify-content: center;
@@ -48,30 +54,34 @@ function LargeCaption({ message, layout }) {
   );
 }
 
-function ReadingContent({ section, captionLayout, height, children }) {
+function ReadingContent({ width, height }) {
+  const section = findSection(useSectionId());
   const { message } = useCaption();
+  const captionLayout = useCaptionLayout();
+
   if (message && captionLayout.isLarge) {
     return <LargeCaption message={message} layout={captionLayout} />;
   }
+  if (section.id === 'home') {
+    return <Greeting height={height} />;
+  }
+  if (section.id === 'spell') {
+    return <SpellingStrip width={width} height={height - 2 * GAP} />;
+  }
   return (
-    children ?? (
-      <SectionPicture>
-        <PhrasePicture
-          picture={section.picture}
-          category={section.id}
-          size={height / 2}
-        />
-      </SectionPicture>
-    )
+    <SectionPicture>
+      <PhrasePicture
+        picture={section.picture}
+        category={section.id}
+        size={height / 2}
+      />
+    </SectionPicture>
   );
 }
 
-/**
- * The space between header and content. In one-handed mode it fills the top
- * third and shows the caption, or else `children`, or else the section's picture.
- */
-export function ReadingArea(props) {
-  const { isOneHanded, readingHeight, margins } = useFrameLayout();
+/** The space between header and content. In one-handed mode it fills the top third with something to read. */
+export function ReadingArea({ isLocked }) {
+  const { isOneHanded, fullWidth, readingHeight, margins } = useFrameLayout();
   return (
     <Area
       style={{
@@ -80,8 +90,8 @@ export function ReadingArea(props) {
         marginEnd: margins.end,
       }}
     >
-      {isOneHanded && props.section && (
-        <ReadingContent {...props} height={readingHeight} />
+      {isOneHanded && !isLocked && (
+        <ReadingContent width={fullWidth} height={readingHeight} />
       )}
     </Area>
   );

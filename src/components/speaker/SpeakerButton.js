@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { BUTTON_SIZE } from '../../domain/layout/sizes';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
@@ -15,7 +16,7 @@ const Label = styled(AppText)`
 `;
 
 /** An icon above a label that scales as far as it fits; `visibleLabel={null}` shows the icon alone. */
-export function SpeakerButton({
+export const SpeakerButton = memo(function SpeakerButtonView({
   Icon,
   picture,
   label,
@@ -68,4 +69,4 @@ export function SpeakerButton({
       )}
     </TapTarget>
   );
-}
+});

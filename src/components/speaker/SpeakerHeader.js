@@ -1,16 +1,19 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import styled, { useTheme } from 'styled-components/native';
 import { useCaption } from '../../context/useCaption';
+import { useSectionId } from '../../context/useRoutes';
 import {
   HEADER_BADGE_SIZE,
   HEADER_GAP,
 } from '../../domain/layout/captionLayout';
+import { useCaptionLayout } from '../../hooks/useCaptionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { PhrasePicture } from '../PhrasePicture';
 import { Fill, Row } from '../Flex';
 import { HeaderCaption } from './HeaderCaption';
+import { findSection } from './sections';
 import { SettingsGear } from './SettingsGear';
 
 const MIN_TITLE_FONT_SIZE = 20;
@@ -20,7 +23,8 @@ const Bar = styled.View`
   align-items: center;
 `;
 
-function HeaderTitle({ section, fontSize }) {
+function HeaderTitle({ fontSize }) {
+  const section = findSection(useSectionId());
   return (
     <Row $gap={HEADER_GAP}>
       {section.picture ? (
@@ -45,11 +49,12 @@ function HeaderTitle({ section, fontSize }) {
   );
 }
 
-/** Shows the title of `section`, or the caption. Without a `section` it is the gear alone. */
-export function SpeakerHeader({ section, captionLayout, onOpenSettings }) {
+/** Shows the title of the section, or the caption. With `isLocked` it is the gear alone. */
+export function SpeakerHeader({ isLocked, onOpenSettings }) {
   const frame = useFrameLayout();
   const { colors } = useTheme();
   const { message } = useCaption();
+  const captionLayout = useCaptionLayout();
   const hasCaption = message !== null && !captionLayout.isLarge;
 
   const frameStyle = {
@@ -66,11 +71,11 @@ export function SpeakerHeader({ section, captionLayout, onOpenSettings }) {
   };
 
   return (
-    <Bar style={[frameStyle, section && surfaceStyle]}>
+    <Bar style={[frameStyle, !isLocked && surfaceStyle]}>
       <Fill>
-        {section && hasCaption && <HeaderCaption layout={captionLayout} />}
-        {section && !hasCaption && (
-          <HeaderTitle section={section} fontSize={frame.tileFontSize} />
+        {!isLocked && hasCaption && <HeaderCaption layout={captionLayout} />}
+        {!isLocked && !hasCaption && (
+          <HeaderTitle fontSize={frame.tileFontSize} />
         )}
       </Fill>
       <SettingsGear onOpen={onOpenSettings} />

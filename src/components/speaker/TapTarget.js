@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayer } from '../../context/LayerContext';
 import { useTap } from '../../hooks/useTap';
 import { radii } from '../../theme/theme';
 
@@ -35,6 +36,7 @@ export function TapTarget({
   testID,
   children,
 }) {
+  const { isFocusable } = useLayer();
   const { targetId, gesture, isHighlighted, tapWithoutTouch } = useTap({
     width,
     height,
@@ -62,8 +64,8 @@ export function TapTarget({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        focusable
+        accessible={isFocusable}
+        focusable={isFocusable}
         accessibilityRole="button"
         accessibilityLabel={label}
         aria-disabled={disabled}

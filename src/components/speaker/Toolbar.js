@@ -6,6 +6,7 @@ import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import { useServices } from '../../context/ServicesContext';
 import { divideLength } from '../../domain/layout/gridLayout';
 import { GAP, NARROW_GAP } from '../../domain/layout/sizes';
 import {
@@ -48,7 +49,7 @@ const BACK_BUTTONS = {
 };
 
 const MESSAGE_BUTTONS = {
-  help: { Icon: BellRing, message: HELP_MESSAGE },
+  help: { Icon: BellRing, message: HELP_MESSAGE, routeId: 'urgent' },
   yes: { Icon: Check, message: YES_MESSAGE },
   no: { Icon: X, message: NO_MESSAGE },
 };
@@ -59,11 +60,15 @@ const MessageButton = memo(function MessageButtonView({
   testID,
   onSpoken,
 }) {
+  const { routeStore } = useServices();
   const speakMessage = useSpeakMessage();
-  const { Icon, message } = MESSAGE_BUTTONS[name];
+  const { Icon, message, routeId } = MESSAGE_BUTTONS[name];
 
   function handlePress() {
     speakMessage(message);
+    if (routeId) {
+      routeStore.openRoute(routeId);
+    }
     onSpoken?.();
   }
 

@@ -3,10 +3,9 @@ import { strings } from '../../i18n/strings';
 const { categories, appName } = strings.common;
 const { pain, spelling, yesNoTitle, urgentTitle } = strings.speaker;
 
-function createSection(id, routeName, label, title = label) {
+function createSection(id, label, title = label) {
   return {
     id,
-    routeName,
     label,
     title,
     picture: { type: 'pictogram', icon: `category_${id}` },
@@ -14,7 +13,7 @@ function createSection(id, routeName, label, title = label) {
 }
 
 function createCategorySection(id) {
-  return createSection(id, 'Category', categories[id]);
+  return createSection(id, categories[id]);
 }
 
 /** The sections that Home opens, in the order of its tiles. */
@@ -25,18 +24,32 @@ export const MENU_SECTIONS = [
   createCategorySection('time'),
   createCategorySection('numbers'),
   createCategorySection('mine'),
-  createSection('pain', 'PainScale', pain.tileLabel, pain.title),
-  createSection('spell', 'Spelling', spelling.title),
-  createSection('yesno', 'YesNo', yesNoTitle),
+  createSection('pain', pain.tileLabel, pain.title),
+  createSection('spell', spelling.title),
+  createSection('yesno', yesNoTitle),
   createCategorySection('conversation'),
+];
+
+/** The sections that Home opens, the most pressing first. */
+export const SECTION_IDS_BY_PRIORITY = [
+  'basic_needs',
+  'pain',
+  'body_parts',
+  'feelings',
+  'conversation',
+  'mine',
+  'spell',
+  'yesno',
+  'time',
+  'numbers',
 ];
 
 const SECTIONS = [
   ...MENU_SECTIONS,
-  createSection('urgent', 'Urgent', urgentTitle),
+  createSection('urgent', urgentTitle),
   { id: 'home', title: appName, picture: null },
 ];
 
 export function findSection(sectionId) {
-  return SECTIONS.find(section => section.id === sectionId) ?? null;
+  return SECTIONS.find(section => section.id === sectionId);
 }

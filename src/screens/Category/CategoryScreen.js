@@ -8,8 +8,7 @@ import { filterByCategory, listPhrases } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { strings } from '../../i18n/strings';
 
-export function CategoryScreen({ route }) {
-  const category = route.params.sectionId;
+export function CategoryScreen({ category }) {
   const { content } = useFrameLayout();
   const customPhrases = useAppState(state => state.document.customPhrases);
   const phrases = useMemo(
@@ -24,5 +23,5 @@ export function CategoryScreen({ route }) {
       </View>
     );
   }
-  return <PhraseGrid phrases={phrases} />;
+  return <PhraseGrid routeId={category} phrases={phrases} />;
 }

@@ -11,7 +11,7 @@ import { useMostUsedPhrases } from './useMostUsedPhrases';
 const menuLabels = MENU_SECTIONS.map(section => section.label);
 const phraseLabels = listBundledLabels(BUNDLED_PHRASES);
 
-export function HomeScreen({ navigation, route }) {
+export function HomeScreen() {
   const frame = useFrameLayout();
   const mostUsedPhrases = useMostUsedPhrases();
   const mostUsedLabels = useMemo(
@@ -34,11 +34,5 @@ export function HomeScreen({ navigation, route }) {
   if (layout) {
     return <SinglePageHome layout={layout} mostUsedPhrases={mostUsedPhrases} />;
   }
-  return (
-    <PagedHome
-      mostUsedPhrases={mostUsedPhrases}
-      pageIndex={route.params.pageIndex}
-      onPageChange={pageIndex => navigation.setParams({ pageIndex })}
-    />
-  );
+  return <PagedHome mostUsedPhrases={mostUsedPhrases} />;
 }

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Tile } from '../../components/speaker/Tile';
+import { useServices } from '../../context/ServicesContext';
 
 export const MenuTile = memo(function MenuTileView({ section, shape }) {
-  const navigation = useNavigation();
+  const { routeStore } = useServices();
   return (
     <Tile
       changesLayout
@@ -12,9 +12,7 @@ export const MenuTile = memo(function MenuTileView({ section, shape }) {
       category={section.id}
       shape={shape}
       testID={`home-${section.id}`}
-      onPress={() =>
-        navigation.navigate(section.routeName, { sectionId: section.id })
-      }
+      onPress={() => routeStore.openRoute(section.id)}
     />
   );
 });

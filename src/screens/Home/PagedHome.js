@@ -2,7 +2,11 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { PhraseTile } from '../../components/speaker/PhraseTile';
-import { findSection } from '../../components/speaker/sections';
+import {
+  findSection,
+  SECTION_IDS_BY_PRIORITY,
+} from '../../components/speaker/sections';
+import { usePageIndex } from '../../context/useRoutes';
 import { getPageItems, preferSinglePage } from '../../domain/layout/gridLayout';
 import {
   HOME_COLUMN_COUNT,
@@ -17,18 +21,7 @@ import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
 
 // Each page costs a tap, so the most pressing sections come first.
-const SECTIONS = [
-  'basic_needs',
-  'pain',
-  'body_parts',
-  'feelings',
-  'conversation',
-  'mine',
-  'spell',
-  'yesno',
-  'time',
-  'numbers',
-].map(findSection);
+const SECTIONS = SECTION_IDS_BY_PRIORITY.map(findSection);
 
 function computeHomeGrid(frame, mostUsedPhrases) {
   const content = {
@@ -60,7 +53,29 @@ function listEmptySlots(grid, tileCount) {
   }));
 }
 
-export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
+function renderCell({ phrase, section, slotIndex }, shape) {
+  if (phrase) {
+    return (
+      <PhraseTile
+        key={phrase.phraseKey}
+        isMostUsed
+        phrase={phrase}
+        shape={shape}
+      />
+    );
+  }
+  if (section) {
+    return <MenuTile key={section.id} section={section} shape={shape} />;
+  }
+  return <EmptySlot key={slotIndex} shape={shape} />;
+}
+
+function PageHeading({ grid, items }) {
+  const pageItems = getPageItems(items, grid, usePageIndex('home'));
+  return <HomeHeading hasMostUsed={pageItems.some(item => item.phrase)} />;
+}
+
+export function PagedHome({ mostUsedPhrases }) {
   const frame = useFrameLayout();
   const grid = useMemo(
     () => computeHomeGrid(frame, mostUsedPhrases),
@@ -74,38 +89,23 @@ export function PagedHome({ mostUsedPhrases, pageIndex, onPageChange }) {
     ...listEmptySlots(grid, mostUsedPhrases.length + SECTIONS.length),
     ...SECTIONS.map(section => ({ section, label: section.label })),
   ];
-  const pageItems = getPageItems(items, grid, pageIndex);
-  const shape = enlargePictures(
-    grid.shape,
-    pageItems.map(item => item.label),
-  );
 
-  function renderItem({ phrase, section, slotIndex }) {
-    if (phrase) {
-      return (
-        <PhraseTile
-          key={phrase.phraseKey}
-          isMostUsed
-          phrase={phrase}
-          shape={shape}
-        />
-      );
-    }
-    if (section) {
-      return <MenuTile key={section.id} section={section} shape={shape} />;
-    }
-    return <EmptySlot key={slotIndex} shape={shape} />;
+  function renderCells(pageItems) {
+    const shape = enlargePictures(
+      grid.shape,
+      pageItems.map(item => item.label),
+    );
+    return pageItems.map(item => renderCell(item, shape));
   }
 
   return (
     <View style={frame.content}>
-      <HomeHeading hasMostUsed={pageItems.some(item => item.phrase)} />
+      <PageHeading grid={grid} items={items} />
       <PagedGrid
+        routeId="home"
         grid={grid}
         items={items}
-        pageIndex={pageIndex}
-        onPageChange={onPageChange}
-        renderItem={renderItem}
+        renderCells={renderCells}
       />
     </View>
   );

@@ -22,29 +22,23 @@ export function SinglePageHome({ layout, mostUsedPhrases }) {
         {mostUsedPhrases.length === 0 ? (
           <Greeting height={2 * mostUsedShape.height} />
         ) : (
-          <GridRows
-            items={mostUsedPhrases}
-            columnCount={HOME_COLUMN_COUNT}
-            gap={gap}
-            renderItem={phrase => (
+          <GridRows columnCount={HOME_COLUMN_COUNT} gap={gap}>
+            {mostUsedPhrases.map(phrase => (
               <PhraseTile
                 key={phrase.phraseKey}
                 isMostUsed
                 phrase={phrase}
                 shape={mostUsedShape}
               />
-            )}
-          />
+            ))}
+          </GridRows>
         )}
       </Fill>
-      <GridRows
-        items={GRID_SECTIONS}
-        columnCount={HOME_COLUMN_COUNT}
-        gap={gap}
-        renderItem={section => (
+      <GridRows columnCount={HOME_COLUMN_COUNT} gap={gap}>
+        {GRID_SECTIONS.map(section => (
           <MenuTile key={section.id} section={section} shape={menuShape} />
-        )}
-      />
+        ))}
+      </GridRows>
       <MenuTile section={WIDE_SECTION} shape={wideShape} />
     </Column>
   );

@@ -14,10 +14,10 @@ function readMostUsedPhrases(documentStore) {
   });
 }
 
-/** Refreshes only when Home gains focus, so that no tile moves under the finger. */
+/** Refreshes only when Home comes into view, so that no tile moves under the finger. */
 export function useMostUsedPhrases() {
   const navigation = useNavigation();
-  const { documentStore } = useServices();
+  const { documentStore, routeStore } = useServices();
   const [phrases, setPhrases] = useState(() =>
     readMostUsedPhrases(documentStore),
   );
@@ -29,8 +29,17 @@ export function useMostUsedPhrases() {
         setPhrases(nextPhrases);
       }
     }
-    return navigation.addListener('focus', refreshPhrases);
-  }, [navigation, documentStore, phrases]);
+    const removeFocusListener = navigation.addListener('focus', refreshPhrases);
+    const removeSectionListener = routeStore.subscribeToSection(sectionId => {
+      if (sectionId === 'home') {
+        refreshPhrases();
+      }
+    });
+    return () => {
+      removeFocusListener();
+      removeSectionListener();
+    };
+  }, [navigation, documentStore, routeStore, phrases]);
 
   return phrases;
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
+import { useServices } from '../../context/ServicesContext';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import { computePainGrid } from '../../domain/layout/keyLayout';
 import { PAIN_MESSAGES } from '../../domain/phraseCatalog';
@@ -12,16 +13,16 @@ import { PainPagerIcon } from './PainPagerIcon';
 
 const MAX_LEVEL = PAIN_MESSAGES.length;
 
-export function PainScaleScreen({ navigation }) {
+export function PainScaleScreen() {
+  const { routeStore } = useServices();
   const grid = computePainGrid(useFrameLayout());
   const speakMessage = useSpeakMessage();
-  const [pageIndex, setPageIndex] = useState(0);
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
 
   useEffect(
-    () => navigation.addListener('blur', () => setSelectedMessage(null)),
-    [navigation],
+    () => routeStore.subscribeToSection(() => setSelectedMessage(null)),
+    [routeStore],
   );
 
   const reportPain = useCallback(
@@ -52,21 +53,22 @@ export function PainScaleScreen({ navigation }) {
   return (
     <>
       <PagedGrid
+        routeId="pain"
         grid={grid}
         items={PAIN_MESSAGES}
-        pageIndex={pageIndex}
-        onPageChange={setPageIndex}
         describeHiddenItems={describeHiddenLevels}
-        renderItem={message => (
-          <PainBar
-            key={message.painLevel}
-            message={message}
-            width={grid.itemWidth}
-            height={grid.itemHeight}
-            isSelected={message === selectedMessage}
-            onSelect={reportPain}
-          />
-        )}
+        renderCells={messages =>
+          messages.map(message => (
+            <PainBar
+              key={message.painLevel}
+              message={message}
+              width={grid.itemWidth}
+              height={grid.itemHeight}
+              isSelected={message === selectedMessage}
+              onSelect={reportPain}
+            />
+          ))
+        }
       />
       {isDisplayOpen && selectedMessage && (
         <PainDisplay

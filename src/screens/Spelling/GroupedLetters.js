@@ -1,78 +1,106 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { Layer } from '../../components/speaker/Layer';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { useServices } from '../../context/ServicesContext';
+import { useRoutes } from '../../context/useRoutes';
 import { LETTER_GROUPS } from '../../domain/alphabet';
 import { LetterGroupKey } from './LetterGroupKey';
 import { LetterKey } from './LetterKey';
 import { SaveKey } from './SaveKey';
 
+const SECTION_ID = 'spell';
 const SAVE_ITEM = 'save';
+
+function getGroupRouteId(letters) {
+  return `group-${letters[0]}`;
+}
+
+function selectBoardRouteId(routes) {
+  return (
+    routes.findLast(route => route.sectionId === SECTION_ID)?.id ?? SECTION_ID
+  );
+}
+
+function RouteLayer({ routeId, children }) {
+  const isVisible = useRoutes(routes => selectBoardRouteId(routes) === routeId);
+  return <Layer isVisible={isVisible}>{children}</Layer>;
+}
+
+function GroupGrid({ grid, hasSaveKey }) {
+  const { routeStore } = useServices();
+
+  function openGroup(letters) {
+    // The next letter starts from the first page of groups.
+    routeStore.setPageIndex(0);
+    routeStore.openRoute(getGroupRouteId(letters), SECTION_ID);
+  }
+
+  function renderCell(item) {
+    return item === SAVE_ITEM ? (
+      <SaveKey key={item} width={grid.itemWidth} height={grid.itemHeight} />
+    ) : (
+      <LetterGroupKey
+        key={item[0]}
+        letters={item}
+        grid={grid}
+        onSelect={openGroup}
+      />
+    );
+  }
+
+  return (
+    <RouteLayer routeId={SECTION_ID}>
+      <PagedGrid
+        routeId={SECTION_ID}
+        grid={grid}
+        items={hasSaveKey ? [...LETTER_GROUPS, SAVE_ITEM] : LETTER_GROUPS}
+        renderCells={items => items.map(renderCell)}
+      />
+    </RouteLayer>
+  );
+}
+
+function LetterGrid({ grid, letters }) {
+  const { routeStore, spellingStore } = useServices();
+  const routeId = getGroupRouteId(letters);
+
+  function selectLetter(letter) {
+    spellingStore.appendLetter(letter);
+    routeStore.goBack();
+  }
+
+  function renderCell(letter) {
+    return (
+      <LetterKey
+        key={letter}
+        changesLayout
+        letter={letter}
+        grid={grid}
+        onSelect={selectLetter}
+      />
+    );
+  }
+
+  return (
+    <RouteLayer routeId={routeId}>
+      <PagedGrid
+        routeId={routeId}
+        grid={grid}
+        items={letters}
+        renderCells={items => items.map(renderCell)}
+      />
+    </RouteLayer>
+  );
+}
 
 /** Two taps for a letter: its group, then the letter. Back returns to the groups. */
 export function GroupedLetters({ layout }) {
   const { groupGrid, letterGrid, saveKeyPosition } = layout;
-  const { spellingStore } = useServices();
-  const [openGroup, setOpenGroup] = useState(null);
-  const [pageIndex, setPageIndex] = useState(0);
-
-  function showGroup(letters) {
-    setOpenGroup(letters);
-    setPageIndex(0);
-  }
-
-  function selectLetter(letter) {
-    spellingStore.appendLetter(letter);
-    showGroup(null);
-  }
-
-  usePreventRemove(openGroup !== null, () => showGroup(null));
-
-  if (openGroup) {
-    return (
-      <PagedGrid
-        grid={letterGrid}
-        items={openGroup}
-        pageIndex={pageIndex}
-        onPageChange={setPageIndex}
-        renderItem={letter => (
-          <LetterKey
-            key={letter}
-            changesLayout
-            letter={letter}
-            grid={letterGrid}
-            onSelect={selectLetter}
-          />
-        )}
-      />
-    );
-  }
   return (
-    <PagedGrid
-      grid={groupGrid}
-      items={
-        saveKeyPosition === 'groups'
-          ? [...LETTER_GROUPS, SAVE_ITEM]
-          : LETTER_GROUPS
-      }
-      pageIndex={pageIndex}
-      onPageChange={setPageIndex}
-      renderItem={item =>
-        item === SAVE_ITEM ? (
-          <SaveKey
-            key={item}
-            width={groupGrid.itemWidth}
-            height={groupGrid.itemHeight}
-          />
-        ) : (
-          <LetterGroupKey
-            key={item[0]}
-            letters={item}
-            grid={groupGrid}
-            onSelect={showGroup}
-          />
-        )
-      }
-    />
+    <>
+      <GroupGrid grid={groupGrid} hasSaveKey={saveKeyPosition === 'groups'} />
+      {LETTER_GROUPS.map(letters => (
+        <LetterGrid key={letters[0]} grid={letterGrid} letters={letters} />
+      ))}
+    </>
   );
 }

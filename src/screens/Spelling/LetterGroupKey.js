@@ -46,10 +46,8 @@ export function LetterGroupKey({ letters, grid, onSelect }) {
       testID={`group-${letters[0]}`}
       onPress={() => onSelect(letters)}
     >
-      <GridRows
-        items={letters}
-        columnCount={columnCount}
-        renderItem={letter => (
+      <GridRows columnCount={columnCount}>
+        {letters.map(letter => (
           <AppText
             key={letter}
             isBold
@@ -59,8 +57,8 @@ export function LetterGroupKey({ letters, grid, onSelect }) {
           >
             {letter}
           </AppText>
-        )}
-      />
+        ))}
+      </GridRows>
     </TapTarget>
   );
 }

@@ -40,18 +40,18 @@ export function SpellingScreen() {
       <Fill>
         {alphabetGrid ? (
           <GridRows
-            items={LETTERS}
             columnCount={alphabetGrid.columnCount}
             gap={alphabetGrid.gap}
-            renderItem={letter => (
+          >
+            {LETTERS.map(letter => (
               <LetterKey
                 key={letter}
                 letter={letter}
                 grid={alphabetGrid}
                 onSelect={spellingStore.appendLetter}
               />
-            )}
-          />
+            ))}
+          </GridRows>
         ) : (
           <GroupedLetters layout={layout} />
         )}

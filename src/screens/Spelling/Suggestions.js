@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
@@ -27,8 +27,9 @@ function selectOwnTexts({ document: { customPhrases, log } }) {
   ];
 }
 
+// Deferred, so that a spoken message does not wait for its words to be indexed.
 function useWordPredictor() {
-  const ownTexts = useAppState(useShallow(selectOwnTexts));
+  const ownTexts = useDeferredValue(useAppState(useShallow(selectOwnTexts)));
   return useMemo(() => createWordPredictor(ownTexts), [ownTexts]);
 }
 

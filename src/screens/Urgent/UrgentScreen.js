@@ -2,5 +2,5 @@ import { PhraseGrid } from '../../components/speaker/PhraseGrid';
 import { URGENT_PHRASES } from '../../domain/phraseCatalog';
 
 export function UrgentScreen() {
-  return <PhraseGrid phrases={URGENT_PHRASES} />;
+  return <PhraseGrid routeId="urgent" phrases={URGENT_PHRASES} />;
 }

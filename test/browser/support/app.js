@@ -3,10 +3,11 @@ import {
   findCenter,
   findVisible,
   openSettings,
+  waitForPreloading,
 } from '../../../scripts/browser/previewControls';
 import { createDocument } from '../../fixtures/documents';
 
-export { findCenter, findVisible, openSettings };
+export { findCenter, findVisible, openSettings, waitForPreloading };
 
 const DOCUMENT_KEY = 'nabra.data';
 const DEBOUNCE_WAIT_MS = 450;

@@ -105,9 +105,13 @@ export function findLayoutFaults({ insets, settings, truncatableText }) {
     });
   }
 
-  const elements = [...root.querySelectorAll('*')].filter(element =>
-    element.checkVisibility(),
-  );
+  function listVisibleElements(parent) {
+    return [...parent.children]
+      .filter(element => element.ariaHidden !== 'true')
+      .flatMap(element => [element, ...listVisibleElements(element)]);
+  }
+
+  const elements = listVisibleElements(root);
   const textNodes = elements
     .flatMap(element => [...element.childNodes])
     .filter(node => node.nodeType === Node.TEXT_NODE);

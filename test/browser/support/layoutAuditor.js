@@ -18,7 +18,7 @@ async function runSteps({ steps, auditOptions, findFaults }) {
     ];
     controls = new Map(
       buttons
-        .filter(button => button.checkVisibility())
+        .filter(button => !button.closest('[aria-hidden=true]'))
         .map(button => [button.dataset.testid, button]),
     );
     controls.forEach((_, testId) => reachedTestIds.add(testId));

@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+import { useServices } from './ServicesContext';
+
+export function useRoutes(selector) {
+  return useStore(useServices().routeStore, state => selector(state.routes));
+}
+
+/** A route that is not open waits on its first page. */
+export function usePageIndex(routeId) {
+  return useRoutes(
+    routes => routes.find(route => route.id === routeId)?.pageIndex ?? 0,
+  );
+}
+
+export function useSectionId() {
+  return useRoutes(routes => routes.at(-1).sectionId);
+}
+
+export function useIsSectionVisible(sectionId) {
+  return useRoutes(routes => routes.at(-1).sectionId === sectionId);
+}

@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+
+// A route is { id, sectionId, pageIndex }. Its id is its sectionId, except for
+// a step within a section, such as a letter group.
+const INITIAL_STATE = {
+  routes: [{ id: 'home', sectionId: 'home', pageIndex: 0 }],
+};
+
+/** The stack of open speaker screens. The last route is the one in view. */
+export function createRouteStore() {
+  const store = createStore(() => INITIAL_STATE);
+
+  function openRoute(id, sectionId = id) {
+    const { routes } = store.getState();
+    if (routes.at(-1).id !== id) {
+      store.setState({ routes: [...routes, { id, sectionId, pageIndex: 0 }] });
+    }
+  }
+
+  function goBack() {
+    const { routes } = store.getState();
+    if (routes.length > 1) {
+      store.setState({ routes: routes.slice(0, -1) });
+    }
+  }
+
+  function setPageIndex(pageIndex) {
+    const { routes } = store.getState();
+    store.setState({
+      routes: [...routes.slice(0, -1), { ...routes.at(-1), pageIndex }],
+    });
+  }
+
+  /** Calls `listener(sectionId)` when another section comes into view. */
+  function subscribeToSection(listener) {
+    return store.subscribe((state, previousState) => {
+      const { sectionId } = state.routes.at(-1);
+      if (sectionId !== previousState.routes.at(-1).sectionId) {
+        listener(sectionId);
+      }
+    });
+  }
+
+  return {
+    ...store,
+    openRoute,
+    goBack,
+    setPageIndex,
+    subscribeToSection,
+    reset: () => store.setState(INITIAL_STATE),
+  };
+}

@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { runIdleCallbacks } from '../support/idleCallbacks';
+import {
+  advanceTime,
+  fireTouch,
+  listTestIds,
+  openSettings,
+  pressTestId,
+  pressTestIds,
+  turnPage,
+} from '../support/interactions';
+import { renderApp, renderSection } from '../support/renderApp';
+import { installSystemBack } from '../support/systemEvents';
+
+const ANY_TEST_ID = /./;
+
+async function renderPreloadedApp(options) {
+  const app = await renderApp(options);
+  await runIdleCallbacks();
+  return app;
+}
+
+function queryMounted(testID) {
+  return screen.queryByTestId(testID, { includeHiddenElements: true });
+}
+
+describe('a preloaded section', () => {
+  test('mounts only once the app is idle', async () => {
+    await renderApp();
+    expect(queryMounted('pain-1')).toBeNull();
+
+    await runIdleCallbacks();
+
+    expect(queryMounted('pain-1')).not.toBeNull();
+  });
+
+  test('adds nothing to what Home shows', async () => {
+    await renderApp();
+    const homeTestIds = listTestIds(ANY_TEST_ID);
+
+    await runIdleCallbacks();
+
+    expect(listTestIds(ANY_TEST_ID)).toEqual(homeTestIds);
+  });
+
+  test('speaks once it is opened', async () => {
+    const { speaker } = await renderPreloadedApp();
+
+    await pressTestIds(['home-basic_needs', 'phrase-bn_water']);
+
+    expect(speaker.calls).toMatchObject([
+      { audioSource: 'standard/bn_water.mp3' },
+    ]);
+  });
+
+  test('says nothing for a screen reader whose focus stayed on it', async () => {
+    const { speaker } = await renderPreloadedApp();
+
+    fireEvent(queryMounted('phrase-bn_water'), 'accessibilityTap');
+    await advanceTime(0);
+
+    expect(speaker.calls).toEqual([]);
+  });
+
+  test('says nothing for a finger that lifts after it closed', async () => {
+    const pressSystemBack = installSystemBack();
+    const { speaker } = await renderPreloadedApp();
+    await pressTestIds(['home-basic_needs']);
+    await fireTouch(queryMounted('phrase-bn_water'), 'down');
+
+    await pressSystemBack();
+    await fireTouch(queryMounted('phrase-bn_water'), 'up');
+
+    expect(speaker.calls).toEqual([]);
+  });
+
+  test('takes keyboard focus only while it is in view', async () => {
+    await renderPreloadedApp();
+    expect(queryMounted('pain-1')).toHaveProp('focusable', false);
+
+    await pressTestId('home-pain');
+
+    expect(queryMounted('pain-1')).toHaveProp('focusable', true);
+  });
+
+  test('opens on its first page again', async () => {
+    await renderPreloadedApp();
+    await pressTestIds(['home-basic_needs', 'page-next', 'toolbar-back']);
+
+    await pressTestId('home-basic_needs');
+
+    expect(screen.getByTestId('phrase-bn_water')).toBeOnTheScreen();
+  });
+
+  test('forgets the selected pain level', async () => {
+    await renderPreloadedApp();
+    await pressTestIds(['home-pain', 'pain-8', 'display-close']);
+
+    await pressTestIds(['toolbar-back', 'home-pain']);
+
+    expect(screen.getByTestId('pain-8')).not.toBeSelected();
+  });
+
+  test('is unmounted behind a carer screen', async () => {
+    await renderPreloadedApp();
+
+    await openSettings();
+    await runIdleCallbacks();
+
+    expect(queryMounted('pain-1')).toBeNull();
+  });
+});
+
+test('the next page is mounted before its button is tapped', async () => {
+  await renderSection('basic_needs');
+
+  expect(queryMounted('phrase-bn_food')).not.toBeVisible();
+});
+
+test('Back from Help returns to the page that was showing', async () => {
+  await renderSection('basic_needs');
+  await turnPage();
+
+  await pressTestIds(['toolbar-help', 'toolbar-back']);
+
+  expect(screen.getByTestId('phrase-bn_food')).toBeOnTheScreen();
+});
+
+test('one Back leaves the urgent phrases after two calls for help', async () => {
+  await renderApp();
+
+  await pressTestIds(['toolbar-help', 'toolbar-help', 'toolbar-back']);
+
+  expect(screen.getByTestId('home-pain')).toBeOnTheScreen();
+});
+
+test('a screen reader announces the section that opens', async () => {
+  await renderSection('basic_needs');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'احتياجاتي',
+  );
+});
