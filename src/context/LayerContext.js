@@ -1,13 +1,13 @@
 import { createContext, useContext } from 'react';
 
 export const LayerContext = createContext({
-  isFocusable: true,
+  isActive: true,
   getIsVisible: () => true,
 });
 
 /**
  * The state of the enclosing Layer. `getIsVisible` is always current, for event
- * handlers. `isFocusable` follows it one render later, so that showing a layer
+ * handlers. `isActive` follows it one render later, so that showing a layer
  * does not wait for its controls to render.
  */
 export function useLayer() {

@@ -12,10 +12,6 @@ export function usePageIndex(routeId) {
   );
 }
 
-export function useSectionId() {
-  return useRoutes(routes => routes.at(-1).sectionId);
-}
-
 export function useIsSectionVisible(sectionId) {
   return useRoutes(routes => routes.at(-1).sectionId === sectionId);
 }

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, BackHandler } from 'react-native';
+import { SectionLayers } from '../components/speaker/SectionLayers';
 import { findSection } from '../components/speaker/sections';
 import { SpeakerFrame } from '../components/speaker/SpeakerFrame';
 import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../context/useAppState';
 import { YesNoScreen } from '../screens/YesNo/YesNoScreen';
-import { SectionLayers } from './SectionLayers';
+import { SectionScreen } from './SectionScreen';
 
 function useSystemBack() {
   const { routeStore } = useServices();
@@ -61,7 +62,7 @@ export function SpeakerNavigator({ navigation }) {
 
   return (
     <SpeakerFrame isLocked={isLocked} onOpenSettings={openSettings}>
-      {isLocked ? <YesNoScreen /> : <SectionLayers />}
+      {isLocked ? <YesNoScreen /> : <SectionLayers Content={SectionScreen} />}
     </SpeakerFrame>
   );
 }

@@ -6,6 +6,10 @@ import {
   restoreLogEntry,
 } from '../domain/usageLog';
 
+// A clip starts from a callback once it has loaded. Serialising a full log
+// before that callback would hold up the sound.
+export const MESSAGE_WRITE_DELAY_MS = 250;
+
 export function createAppActions({ documentStore, temporaryFiles }) {
   const { update } = documentStore;
 
@@ -18,8 +22,10 @@ export function createAppActions({ documentStore, temporaryFiles }) {
   return {
     recordMessage(message) {
       const spokenAt = new Date().toISOString();
-      update(document =>
-        recordMessage(document, message, { id: nanoid(), spokenAt }),
+      update(
+        document =>
+          recordMessage(document, message, { id: nanoid(), spokenAt }),
+        { writeDelayMs: MESSAGE_WRITE_DELAY_MS },
       );
     },
     updateSettings(patch) {

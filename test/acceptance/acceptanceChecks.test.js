@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { PHRASE_CATEGORIES } from '../../src/domain/phraseCatalog';
+import { MESSAGE_WRITE_DELAY_MS } from '../../src/services/appActions';
 import { createLogEntry, createRows } from '../fixtures/documents';
 import {
   advanceTime,
@@ -111,6 +112,7 @@ describe('check 4: a tap on pain level 8', () => {
 
   test('logs a pain entry with level 8', async () => {
     const { storage } = await reportPain();
+    await advanceTime(MESSAGE_WRITE_DELAY_MS);
 
     expect(storage.getStoredDocument().log).toMatchObject([
       { source: 'pain', painLevel: 8 },

@@ -1,11 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createCustomPhrase } from '../fixtures/documents';
 import { runIdleCallbacks } from '../support/idleCallbacks';
 import {
   advanceTime,
   fireTouch,
   listTestIds,
   openSettings,
+  pressButtons,
   pressTestId,
   pressTestIds,
   turnPage,
@@ -100,6 +102,19 @@ describe('a preloaded section', () => {
     await pressTestIds(['toolbar-back', 'home-pain']);
 
     expect(screen.getByTestId('pain-8')).not.toBeSelected();
+  });
+
+  test('suggests the words of a phrase that was spoken while it was hidden', async () => {
+    const customPhrases = ['زقاق', 'زمرد', 'زنبق', 'زورق'].map(
+      (textAr, index) => createCustomPhrase(`id${index}`, { textAr }),
+    );
+    await renderPreloadedApp({ document: { customPhrases } });
+    await pressTestIds(['home-mine']);
+    await pressButtons(['زقاق', 'زقاق', 'زقاق']);
+
+    await pressTestIds(['toolbar-back', 'home-spell']);
+
+    expect(screen.getByTestId('suggestion-0')).toHaveTextContent('زقاق');
   });
 
   test('is unmounted behind a carer screen', async () => {

@@ -19,17 +19,17 @@ const styles = StyleSheet.create({
  */
 export function Layer({ isVisible, children }) {
   const parentLayer = useLayer();
-  const isFocusable = useDeferredValue(isVisible) && parentLayer.isFocusable;
+  const isActive = useDeferredValue(isVisible) && parentLayer.isActive;
   const isVisibleRef = useRef(isVisible);
   useLayoutEffect(() => {
     isVisibleRef.current = isVisible;
   });
   const layer = useMemo(
     () => ({
-      isFocusable,
+      isActive,
       getIsVisible: () => isVisibleRef.current && parentLayer.getIsVisible(),
     }),
-    [isFocusable, parentLayer],
+    [isActive, parentLayer],
   );
 
   return (

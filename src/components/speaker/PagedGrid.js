@@ -22,12 +22,12 @@ const Page = memo(function PageView({ grid, items, pageIndex, renderCells }) {
 
 /** The page in view, the first page, and a render later the pages one tap away. */
 function useMountedPageIndexes(grid, pageIndex) {
-  const { isFocusable } = useLayer();
+  const { isActive } = useLayer();
   const deferredPageIndex = useDeferredValue(pageIndex);
   const isAdjacent = index => Math.abs(index - deferredPageIndex) <= 1;
   return [...Array(grid.pageCount).keys()].filter(
     index =>
-      index === pageIndex || index === 0 || (isFocusable && isAdjacent(index)),
+      index === pageIndex || index === 0 || (isActive && isAdjacent(index)),
   );
 }
 

@@ -1,6 +1,5 @@
 import styled from 'styled-components/native';
 import { useCaption } from '../../context/useCaption';
-import { useSectionId } from '../../context/useRoutes';
 import { GAP } from '../../domain/layout/sizes';
 import { countLines } from '../../domain/textMetrics';
 import { useCaptionLayout } from '../../hooks/useCaptionLayout';
@@ -8,6 +7,8 @@ import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { PhrasePicture } from '../PhrasePicture';
 import { CaptionText } from './CaptionText';
 import { Greeting } from './Greeting';
+import { Layer } from './Layer';
+import { SectionLayers } from './SectionLayers';
 import { findSection } from './sections';
 import { SpellingStrip } from './SpellingStrip';
 
@@ -25,7 +26,13 @@ const PictureRow = styled.View`
 
 // Dimmed, so that it does not look like a tile.
 const SectionPicture = styled(PictureRow)`
+  flex: 1;
+  justify-content: center;
   opacity: 0.45;
+`;
+
+const StripArea = styled.View`
+  padding-top: ${GAP}px;
 `;
 
 function LargeCaption({ message, layout }) {
@@ -54,34 +61,48 @@ function LargeCaption({ message, layout }) {
   );
 }
 
-function ReadingContent({ width, height }) {
-  const section = findSection(useSectionId());
-  const { message } = useCaption();
-  const captionLayout = useCaptionLayout();
+function SectionContent({ sectionId }) {
+  const { fullWidth, readingHeight } = useFrameLayout();
 
-  if (message && captionLayout.isLarge) {
-    return <LargeCaption message={message} layout={captionLayout} />;
+  if (sectionId === 'home') {
+    return <Greeting height={readingHeight} />;
   }
-  if (section.id === 'home') {
-    return <Greeting height={height} />;
-  }
-  if (section.id === 'spell') {
-    return <SpellingStrip width={width} height={height - 2 * GAP} />;
+  if (sectionId === 'spell') {
+    return (
+      <StripArea>
+        <SpellingStrip width={fullWidth} height={readingHeight - 2 * GAP} />
+      </StripArea>
+    );
   }
   return (
     <SectionPicture>
       <PhrasePicture
-        picture={section.picture}
-        category={section.id}
-        size={height / 2}
+        picture={findSection(sectionId).picture}
+        category={sectionId}
+        size={readingHeight / 2}
       />
     </SectionPicture>
   );
 }
 
+function ReadingContent() {
+  const { message } = useCaption();
+  const captionLayout = useCaptionLayout();
+  const hasCaption = message !== null && captionLayout.isLarge;
+
+  return (
+    <>
+      <Layer isVisible={!hasCaption}>
+        <SectionLayers Content={SectionContent} />
+      </Layer>
+      {hasCaption && <LargeCaption message={message} layout={captionLayout} />}
+    </>
+  );
+}
+
 /** The space between header and content. In one-handed mode it fills the top third with something to read. */
 export function ReadingArea({ isLocked }) {
-  const { isOneHanded, fullWidth, readingHeight, margins } = useFrameLayout();
+  const { isOneHanded, readingHeight, margins } = useFrameLayout();
   return (
     <Area
       style={{
@@ -90,9 +111,7 @@ export function ReadingArea({ isLocked }) {
         marginEnd: margins.end,
       }}
     >
-      {isOneHanded && !isLocked && (
-        <ReadingContent width={fullWidth} height={readingHeight} />
-      )}
+      {isOneHanded && !isLocked && <ReadingContent />}
     </Area>
   );
 }

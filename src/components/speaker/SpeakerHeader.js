@@ -1,7 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import styled, { useTheme } from 'styled-components/native';
 import { useCaption } from '../../context/useCaption';
-import { useSectionId } from '../../context/useRoutes';
 import {
   HEADER_BADGE_SIZE,
   HEADER_GAP,
@@ -13,6 +12,8 @@ import { IconBadge } from '../IconBadge';
 import { PhrasePicture } from '../PhrasePicture';
 import { Fill, Row } from '../Flex';
 import { HeaderCaption } from './HeaderCaption';
+import { Layer } from './Layer';
+import { SectionLayers } from './SectionLayers';
 import { findSection } from './sections';
 import { SettingsGear } from './SettingsGear';
 
@@ -23,10 +24,20 @@ const Bar = styled.View`
   align-items: center;
 `;
 
-function HeaderTitle({ fontSize }) {
-  const section = findSection(useSectionId());
+const TextArea = styled(Fill)`
+  align-self: stretch;
+  justify-content: center;
+`;
+
+const TitleRow = styled(Row)`
+  flex: 1;
+`;
+
+function HeaderTitle({ sectionId }) {
+  const { tileFontSize } = useFrameLayout();
+  const section = findSection(sectionId);
   return (
-    <Row $gap={HEADER_GAP}>
+    <TitleRow $gap={HEADER_GAP}>
       {section.picture ? (
         <PhrasePicture
           picture={section.picture}
@@ -40,12 +51,12 @@ function HeaderTitle({ fontSize }) {
         <AppText
           isBold
           accessibilityRole="header"
-          size={Math.max(fontSize, MIN_TITLE_FONT_SIZE)}
+          size={Math.max(tileFontSize, MIN_TITLE_FONT_SIZE)}
         >
           {section.title}
         </AppText>
       </Fill>
-    </Row>
+    </TitleRow>
   );
 }
 
@@ -72,12 +83,16 @@ export function SpeakerHeader({ isLocked, onOpenSettings }) {
 
   return (
     <Bar style={[frameStyle, !isLocked && surfaceStyle]}>
-      <Fill>
-        {!isLocked && hasCaption && <HeaderCaption layout={captionLayout} />}
-        {!isLocked && !hasCaption && (
-          <HeaderTitle fontSize={frame.tileFontSize} />
+      <TextArea>
+        {!isLocked && (
+          <>
+            <Layer isVisible={!hasCaption}>
+              <SectionLayers Content={HeaderTitle} />
+            </Layer>
+            {hasCaption && <HeaderCaption layout={captionLayout} />}
+          </>
         )}
-      </Fill>
+      </TextArea>
       <SettingsGear onOpen={onOpenSettings} />
     </Bar>
   );

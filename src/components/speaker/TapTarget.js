@@ -36,7 +36,7 @@ export function TapTarget({
   testID,
   children,
 }) {
-  const { isFocusable } = useLayer();
+  const { isActive } = useLayer();
   const { targetId, gesture, isHighlighted, tapWithoutTouch } = useTap({
     width,
     height,
@@ -64,8 +64,8 @@ export function TapTarget({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible={isFocusable}
-        focusable={isFocusable}
+        accessible={isActive}
+        focusable={isActive}
         accessibilityRole="button"
         accessibilityLabel={label}
         aria-disabled={disabled}

@@ -1,37 +1,17 @@
-import { useDeferredValue, useMemo } from 'react';
 import { useTheme } from 'styled-components/native';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { TapTarget } from '../../components/speaker/TapTarget';
 import { Row } from '../../components/Flex';
 import { useServices } from '../../context/ServicesContext';
-import { useAppState } from '../../context/useAppState';
 import { divideLength } from '../../domain/layout/gridLayout';
 import { NARROW_GAP } from '../../domain/layout/sizes';
 import { fitFontSizeToLine } from '../../domain/textMetrics';
 import { SUGGESTION_COUNT } from '../../domain/wordPrediction/ranking';
-import { createWordPredictor } from '../../domain/wordPrediction/wordPredictor';
 import { strings } from '../../i18n/strings';
 import { useSpellingState } from '../../context/useSpellingState';
+import { useWordPredictor } from './useWordPredictor';
 
 const SLOT_INDEXES = [...Array(SUGGESTION_COUNT).keys()];
-// Bundled messages have their own tiles, and their words would crowd out the speaker's.
-const OWN_SOURCES = ['spell', 'custom'];
-
-function selectOwnTexts({ document: { customPhrases, log } }) {
-  return [
-    ...customPhrases.map(phrase => phrase.textAr),
-    ...log
-      .filter(entry => OWN_SOURCES.includes(entry.source))
-      .map(entry => entry.text),
-  ];
-}
-
-// Deferred, so that a spoken message does not wait for its words to be indexed.
-function useWordPredictor() {
-  const ownTexts = useDeferredValue(useAppState(useShallow(selectOwnTexts)));
-  return useMemo(() => createWordPredictor(ownTexts), [ownTexts]);
-}
 
 export function Suggestions({ width, height }) {
   const { spellingStore } = useServices();

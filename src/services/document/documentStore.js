@@ -99,15 +99,15 @@ export function createDocumentStore({ storage, files }) {
   }
 
   // A timer runs after React has committed the frame of the tap.
-  function scheduleFlush() {
-    flushTimer ??= setTimeout(flush, 0);
+  function scheduleFlush(delayMs = 0) {
+    flushTimer ??= setTimeout(flush, delayMs);
   }
 
   /** Applies the pure function `updater` now, and saves its result later. */
-  function update(updater) {
+  function update(updater, { writeDelayMs } = {}) {
     setState({ document: updater(getState().document) });
     pendingUpdaters?.push(updater);
-    scheduleFlush();
+    scheduleFlush(writeDelayMs);
   }
 
   /** Saves the result of `updater`, then applies it. A rejection changes nothing. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
-import { useFrameLayout } from '../hooks/useFrameLayout';
+import { useFrameLayout } from './useFrameLayout';
 
 /**
  * The number of sections to keep mounted. It rises by one in each idle period,
