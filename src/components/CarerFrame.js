@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -55,6 +56,11 @@ export function useCarerContentStyle() {
   };
 }
 
+// The title commits first, so that the screen slides in while the rest renders.
+function Deferred({ children }) {
+  return useDeferredValue(true, false) ? children : null;
+}
+
 /** The frame of every carer screen. `footer` stays above the keyboard. */
 export function CarerFrame({
   title,
@@ -85,23 +91,25 @@ export function CarerFrame({
           </AppText>
           <EnglishLine>{titleEn}</EnglishLine>
         </Fill>
-        {action}
+        <Deferred>{action}</Deferred>{' '}
       </Header>
-      {isScrollable ? (
-        <ScrollView
-          contentContainerStyle={contentStyle}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <Fill>{children}</Fill>
-      )}
-      {footer && (
-        <Footer $insets={insets}>
-          <FooterContent>{footer}</FooterContent>
-        </Footer>
-      )}
+      <Deferred>
+        {isScrollable ? (
+          <ScrollView
+            contentContainerStyle={contentStyle}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Fill>{children}</Fill>
+        )}
+        {footer && (
+          <Footer $insets={insets}>
+            <FooterContent>{footer}</FooterContent>
+          </Footer>
+        )}
+      </Deferred>
     </Screen>
   );
 }

@@ -22,14 +22,13 @@ export function countEntriesOnDay(log, time) {
 }
 
 /**
- * The stored order is the order of writing, which differs from the order of
- * `spokenAt` after the device clock is set back.
+ * Returns `{ entry, time }` pairs. The stored order is the order of writing,
+ * which differs from the order of `spokenAt` after the device clock is set back.
  */
 export function sortNewestFirst(log) {
   return log
     .map((entry, index) => ({ entry, index, time: Date.parse(entry.spokenAt) }))
-    .sort((a, b) => b.time - a.time || b.index - a.index)
-    .map(({ entry }) => entry);
+    .sort((a, b) => b.time - a.time || b.index - a.index);
 }
 
 /** Returns one `{ key, dayStart, data }` per local day, newest first. */
@@ -37,8 +36,7 @@ export function groupLogByDay(log) {
   const sections = [];
   let section = null;
 
-  for (const entry of sortNewestFirst(log)) {
-    const time = Date.parse(entry.spokenAt);
+  for (const { entry, time } of sortNewestFirst(log)) {
     if (section === null || time < section.dayStart) {
       const dayStart = new Date(time).setHours(0, 0, 0, 0);
       section = { key: String(dayStart), dayStart, data: [] };

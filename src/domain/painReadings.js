@@ -17,16 +17,16 @@ export const PAIN_RANGES = Object.keys(PAIN_RANGE_DURATIONS_MS);
 export function findCorrectedEntryIds(log) {
   const correctedIds = new Set();
   let correctionTime = Infinity;
-  let nextEntry = null;
+  let next = null;
 
-  for (const entry of sortNewestFirst(filterLog(log, 'pain'))) {
-    if (nextEntry !== null && nextEntry.painLevel !== entry.painLevel) {
-      correctionTime = Date.parse(nextEntry.spokenAt);
+  for (const { entry, time } of sortNewestFirst(filterLog(log, 'pain'))) {
+    if (next !== null && next.entry.painLevel !== entry.painLevel) {
+      correctionTime = next.time;
     }
-    if (correctionTime - Date.parse(entry.spokenAt) <= CORRECTION_INTERVAL_MS) {
+    if (correctionTime - time <= CORRECTION_INTERVAL_MS) {
       correctedIds.add(entry.id);
     }
-    nextEntry = entry;
+    next = { entry, time };
   }
   return correctedIds;
 }

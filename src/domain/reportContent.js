@@ -53,7 +53,7 @@ function listFrequentMessages(entries) {
 
 /** What the handover report holds at `now` (epoch milliseconds). */
 export function createReportContent({ settings, log }, now) {
-  const entries = sortNewestFirst(log);
+  const entries = sortNewestFirst(log).map(({ entry }) => entry);
   const weekEntries = entries.filter(
     entry => now - Date.parse(entry.spokenAt) <= PAIN_RANGE_DURATIONS_MS.week,
   );

@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
-import { useDeferredValue } from 'react';
 import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
@@ -18,8 +17,6 @@ const { ar, en } = strings.usageLog;
 export function UsageLogScreen({ navigation }) {
   const log = useAppState(state => state.document.log);
   const isEmpty = log.length === 0;
-  // The frame commits first, so the screen slides in while the list renders.
-  const isListMounted = useDeferredValue(true, false);
   const { deletedEntry, deleteEntry, undoDeletion, dismissUndo } =
     useUndoableDeletion();
 
@@ -61,7 +58,7 @@ export function UsageLogScreen({ navigation }) {
           />
         </>
       ) : (
-        isListMounted && <LogList log={log} onDelete={deleteEntry} />
+        <LogList log={log} onDelete={deleteEntry} />
       )}
     </CarerFrame>
   );
