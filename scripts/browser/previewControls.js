@@ -28,7 +28,7 @@ async function findCenter(page, testId) {
 
 /** Numbers is the last section to be preloaded. */
 function waitForPreloading(page) {
-  return page.getByTestId('phrase-nm_1').waitFor({ state: 'attached' });
+  return page.getByTestId('phrase-nm_0').waitFor({ state: 'attached' });
 }
 
 async function openSettings(page) {

@@ -1,13 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
 import { useFrameLayout } from './useFrameLayout';
 
+const IDLE_TIMEOUT_MS = 500;
+// Covers a slow press and the start of its clip.
+export const TOUCH_PAUSE_MS = 1000;
+
 /**
- * The number of sections to keep mounted. It rises by one in each idle period,
- * in a render that a tap interrupts. It returns to 0 behind a carer screen and
- * on a new frame layout, so that no setting or rotation waits for hidden screens.
+ * The number of sections to keep mounted. It rises by one in each idle period.
+ * It returns to 0 behind a carer screen and on a new frame layout, so that no
+ * setting or rotation waits for hidden screens.
  */
 export function usePreloadedCount(sectionCount) {
+  const { touchEvents } = useServices();
   const frame = useFrameLayout();
   const isFocused = useIsFocused();
   const [preloaded, setPreloaded] = useState({ frame, count: 0 });
@@ -18,11 +24,36 @@ export function usePreloadedCount(sectionCount) {
     if (nextCount === count) {
       return undefined;
     }
-    const callbackId = requestIdleCallback(() =>
-      startTransition(() => setPreloaded({ frame, count: nextCount })),
-    );
-    return () => cancelIdleCallback(callbackId);
-  }, [frame, isFocused, count, sectionCount]);
+    let callbackId;
+    let pauseTimer;
+
+    function requestStep() {
+      callbackId = requestIdleCallback(
+        () => startTransition(() => setPreloaded({ frame, count: nextCount })),
+        { timeout: IDLE_TIMEOUT_MS },
+      );
+    }
+
+    function cancelStep() {
+      cancelIdleCallback(callbackId);
+      clearTimeout(pauseTimer);
+    }
+
+    // Mounting a section would delay the sound of the tap that has just begun.
+    function postponeStep() {
+      cancelStep();
+      // Supersedes a transition that is already rendering.
+      setPreloaded({ frame, count });
+      pauseTimer = setTimeout(requestStep, TOUCH_PAUSE_MS);
+    }
+
+    requestStep();
+    const unsubscribe = touchEvents.subscribe(postponeStep);
+    return () => {
+      cancelStep();
+      unsubscribe();
+    };
+  }, [touchEvents, frame, isFocused, count, sectionCount]);
 
   return count;
 }

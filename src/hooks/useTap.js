@@ -8,7 +8,7 @@ const FLASH_DURATION_MS = 300;
 
 /** Turns the touches on one speaker control into debounced taps, with vibration and a flash. */
 export function useTap({ width, height, disabled, changesLayout, onPress }) {
-  const { tapFilter, vibration, documentStore } = useServices();
+  const { tapFilter, touchEvents, vibration, documentStore } = useServices();
   const { getIsVisible } = useLayer();
   const targetId = useId();
   const contactRef = useRef(null);
@@ -45,6 +45,7 @@ export function useTap({ width, height, disabled, changesLayout, onPress }) {
       point: { x: absoluteX, y: absoluteY },
       bounds: { x: absoluteX - x, y: absoluteY - y, width, height },
     };
+    touchEvents.emitTouch();
     clearTimeout(flashTimerRef.current);
     setIsHighlighted(!disabled);
   }

@@ -10,6 +10,7 @@ import { createSpeaker } from './speaker/speaker';
 import { createSpellingStore } from './spellingStore';
 import { createTapFilter } from './tapFilter';
 import { createTemporaryFiles } from './temporaryFiles';
+import { createTouchEvents } from './touchEvents';
 
 /** Returns `adapters` together with every service. */
 export function createServices(adapters) {
@@ -27,6 +28,7 @@ export function createServices(adapters) {
   const routeStore = createRouteStore();
   const spellingStore = createSpellingStore();
   const tapFilter = createTapFilter();
+  const touchEvents = createTouchEvents();
   const speaker = createSpeaker({ audioPlayer, deviceSpeech });
   const documentStore = createDocumentStore({ storage, files });
   const temporaryFiles = createTemporaryFiles({ files });
@@ -74,5 +76,6 @@ export function createServices(adapters) {
     spellingStore,
     tapFilter,
     temporaryFiles,
+    touchEvents,
   };
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { TOUCH_PAUSE_MS } from '../../src/hooks/usePreloadedCount';
 import { createCustomPhrase } from '../fixtures/documents';
 import { runIdleCallbacks } from '../support/idleCallbacks';
 import {
@@ -32,6 +33,26 @@ describe('a preloaded section', () => {
     await renderApp();
     expect(queryMounted('pain-1')).toBeNull();
 
+    await runIdleCallbacks();
+
+    expect(queryMounted('pain-1')).not.toBeNull();
+  });
+
+  test('does not mount just after a touch', async () => {
+    await renderApp();
+    await pressTestId('toolbar-yes');
+
+    await advanceTime(TOUCH_PAUSE_MS - 1);
+    await runIdleCallbacks();
+
+    expect(queryMounted('pain-1')).toBeNull();
+  });
+
+  test('mounts when the pause after a touch ends', async () => {
+    await renderApp();
+    await pressTestId('toolbar-yes');
+
+    await advanceTime(TOUCH_PAUSE_MS);
     await runIdleCallbacks();
 
     expect(queryMounted('pain-1')).not.toBeNull();
