@@ -112,6 +112,11 @@ module.exports = {
             selector: `Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}]`,
             message: 'Colour literals belong in src/theme.',
           },
+          {
+            selector:
+              'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+            message: 'On a phone, a space outside Text is an error.',
+          },
         ],
       },
     },

@@ -14,6 +14,7 @@ import { GradientView } from './src/native/GradientView';
 import { keepAwake } from './src/native/keepAwake';
 import { pickers } from './src/native/pickers';
 import { printing } from './src/native/printing';
+import { screenReader } from './src/native/screenReader';
 import { sharing } from './src/native/sharing';
 import { storage } from './src/native/storage';
 import { vibration } from './src/native/vibration';
@@ -29,6 +30,7 @@ const adapters = {
   keepAwake,
   pickers,
   printing,
+  screenReader,
   sharing,
   storage,
   vibration,

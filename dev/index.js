@@ -8,6 +8,7 @@ import { GradientView } from './adapters/GradientView';
 import { keepAwake } from './adapters/keepAwake';
 import { pickers } from './adapters/pickers';
 import { printing } from './adapters/printing';
+import { screenReader } from './adapters/screenReader';
 import { sharing } from './adapters/sharing';
 import { storage } from './adapters/storage';
 import { vibration } from './adapters/vibration';
@@ -15,9 +16,10 @@ import { loadFonts } from './loadFonts';
 import { PreviewWindow } from './PreviewWindow';
 import { createSampleDocument } from './sampleData';
 
-// React Native has these, and Safari does not.
-window.requestIdleCallback ??= setTimeout;
-window.cancelIdleCallback ??= clearTimeout;
+// On a phone an idle callback runs as soon as no other task is waiting. Chromium
+// can hold one back until the next touch, and Safari has none.
+window.requestIdleCallback = setTimeout;
+window.cancelIdleCallback = clearTimeout;
 
 async function startPreview() {
   const query = new URLSearchParams(window.location.search);
@@ -34,6 +36,7 @@ async function startPreview() {
     keepAwake,
     pickers,
     printing,
+    screenReader,
     sharing,
     storage,
     vibration,

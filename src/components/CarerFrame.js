@@ -91,7 +91,7 @@ export function CarerFrame({
           </AppText>
           <EnglishLine>{titleEn}</EnglishLine>
         </Fill>
-        <Deferred>{action}</Deferred>{' '}
+        <Deferred>{action}</Deferred>
       </Header>
       <Deferred>
         {isScrollable ? (

@@ -6,9 +6,9 @@ export const LayerContext = createContext({
 });
 
 /**
- * The state of the enclosing Layer. `getIsVisible` is always current, for event
- * handlers. `isActive` follows it one render later, so that showing a layer
- * does not wait for its controls to render.
+ * The state of the enclosing Layer. `getIsVisible` changes as the layer is shown
+ * or hidden, for event handlers. `isActive` follows one render later, so that
+ * showing a layer does not wait for its controls to render.
  */
 export function useLayer() {
   return useContext(LayerContext);

@@ -3,14 +3,13 @@ import { startTransition, useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useFrameLayout } from './useFrameLayout';
 
-const IDLE_TIMEOUT_MS = 500;
 // Covers a slow press and the start of its clip.
 export const TOUCH_PAUSE_MS = 1000;
 
 /**
- * The number of sections to keep mounted. It rises by one in each idle period.
- * It returns to 0 behind a carer screen and on a new frame layout, so that no
- * setting or rotation waits for hidden screens.
+ * The number of sections to keep mounted. It rises by one whenever no other task
+ * is waiting. It returns to 0 behind a carer screen and on a new frame layout,
+ * so that no setting or rotation waits for hidden screens.
  */
 export function usePreloadedCount(sectionCount) {
   const { touchEvents } = useServices();
@@ -28,9 +27,8 @@ export function usePreloadedCount(sectionCount) {
     let pauseTimer;
 
     function requestStep() {
-      callbackId = requestIdleCallback(
-        () => startTransition(() => setPreloaded({ frame, count: nextCount })),
-        { timeout: IDLE_TIMEOUT_MS },
+      callbackId = requestIdleCallback(() =>
+        startTransition(() => setPreloaded({ frame, count: nextCount })),
       );
     }
 

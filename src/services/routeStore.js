@@ -24,29 +24,26 @@ export function createRouteStore() {
     }
   }
 
-  function setPageIndex(pageIndex) {
-    const { routes } = store.getState();
-    store.setState({
-      routes: [...routes.slice(0, -1), { ...routes.at(-1), pageIndex }],
-    });
+  function closeRoute(id) {
+    store.setState(({ routes }) => ({
+      routes: routes.filter(route => route.id !== id),
+    }));
   }
 
-  /** Calls `listener(sectionId)` when another section comes into view. */
-  function subscribeToSection(listener) {
-    return store.subscribe((state, previousState) => {
-      const { sectionId } = state.routes.at(-1);
-      if (sectionId !== previousState.routes.at(-1).sectionId) {
-        listener(sectionId);
-      }
-    });
+  function setPageIndex(id, pageIndex) {
+    store.setState(({ routes }) => ({
+      routes: routes.map(route =>
+        route.id === id ? { ...route, pageIndex } : route,
+      ),
+    }));
   }
 
   return {
     ...store,
     openRoute,
     goBack,
+    closeRoute,
     setPageIndex,
-    subscribeToSection,
     reset: () => store.setState(INITIAL_STATE),
   };
 }

@@ -2,6 +2,7 @@ import { createFakeFiles } from './fakeFiles';
 import { createFakeKeepAwake } from './fakeKeepAwake';
 import { createFakePickers } from './fakePickers';
 import { createFakePrinting } from './fakePrinting';
+import { createFakeScreenReader } from './fakeScreenReader';
 import { createFakeSharing } from './fakeSharing';
 import { createFakeSpeaker } from './fakeSpeaker';
 import { createFakeStorage } from './fakeStorage';
@@ -23,6 +24,7 @@ export function createFakeAdapters({
     keepAwake: createFakeKeepAwake(),
     pickers: createFakePickers(),
     printing: createFakePrinting(files),
+    screenReader: createFakeScreenReader(),
     sharing: createFakeSharing(files),
     storage,
     vibration: createFakeVibration(),

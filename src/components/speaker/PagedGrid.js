@@ -65,6 +65,7 @@ export function PagedGrid({
       </Fill>
       {grid.pageCount > 1 && (
         <Pager
+          routeId={routeId}
           grid={grid}
           pageIndex={pageIndex}
           describeHiddenItems={describeHiddenItems}

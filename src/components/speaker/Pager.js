@@ -11,7 +11,7 @@ import { SpeakerButton } from './SpeakerButton';
 const POSITION_WIDTH = 96;
 
 /** `describeHiddenItems(direction, targetIndex)` optionally gives a button `{ text, picture }`. */
-export function Pager({ grid, pageIndex, describeHiddenItems }) {
+export function Pager({ routeId, grid, pageIndex, describeHiddenItems }) {
   const { routeStore } = useServices();
   const { paging } = strings.speaker;
   const buttonSize = grid.hasSidePager
@@ -41,7 +41,7 @@ export function Pager({ grid, pageIndex, describeHiddenItems }) {
         variantName="pager"
         disabled={!hasTarget}
         testID={`page-${direction}`}
-        onPress={() => routeStore.setPageIndex(targetIndex)}
+        onPress={() => routeStore.setPageIndex(routeId, targetIndex)}
       />
     );
   }

@@ -7,6 +7,7 @@ import {
 } from '../../domain/layout/captionLayout';
 import { useCaptionLayout } from '../../hooks/useCaptionLayout';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { PhrasePicture } from '../PhrasePicture';
@@ -36,6 +37,9 @@ const TitleRow = styled(Row)`
 function HeaderTitle({ sectionId }) {
   const { tileFontSize } = useFrameLayout();
   const section = findSection(sectionId);
+  // A screen reader must not talk over the help call.
+  const titleRef = useScreenReaderFocus(sectionId !== 'urgent');
+
   return (
     <TitleRow $gap={HEADER_GAP}>
       {section.picture ? (
@@ -49,6 +53,7 @@ function HeaderTitle({ sectionId }) {
       )}
       <Fill>
         <AppText
+          ref={titleRef}
           isBold
           accessibilityRole="header"
           size={Math.max(tileFontSize, MIN_TITLE_FONT_SIZE)}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useServices } from '../../context/ServicesContext';
 import { selectMostUsed } from '../../domain/mostUsed';
 import { listPhrases } from '../../domain/phraseCatalog';
+import { useSectionChange } from '../../hooks/useSectionChange';
 
 function readMostUsedPhrases(documentStore) {
   const { customPhrases, usageCounts } = documentStore.getState().document;
@@ -16,30 +16,20 @@ function readMostUsedPhrases(documentStore) {
 
 /** Refreshes only when Home comes into view, so that no tile moves under the finger. */
 export function useMostUsedPhrases() {
-  const navigation = useNavigation();
-  const { documentStore, routeStore } = useServices();
+  const { documentStore } = useServices();
   const [phrases, setPhrases] = useState(() =>
     readMostUsedPhrases(documentStore),
   );
 
-  useEffect(() => {
-    function refreshPhrases() {
-      const nextPhrases = readMostUsedPhrases(documentStore);
-      if (!shallow(phrases, nextPhrases)) {
-        setPhrases(nextPhrases);
-      }
+  useSectionChange(sectionId => {
+    if (sectionId !== 'home') {
+      return;
     }
-    const removeFocusListener = navigation.addListener('focus', refreshPhrases);
-    const removeSectionListener = routeStore.subscribeToSection(sectionId => {
-      if (sectionId === 'home') {
-        refreshPhrases();
-      }
-    });
-    return () => {
-      removeFocusListener();
-      removeSectionListener();
-    };
-  }, [navigation, documentStore, routeStore, phrases]);
+    const nextPhrases = readMostUsedPhrases(documentStore);
+    if (!shallow(phrases, nextPhrases)) {
+      setPhrases(nextPhrases);
+    }
+  });
 
   return phrases;
 }

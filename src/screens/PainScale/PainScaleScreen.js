@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
-import { useServices } from '../../context/ServicesContext';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import { computePainGrid } from '../../domain/layout/keyLayout';
 import { PAIN_MESSAGES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { useSectionChange } from '../../hooks/useSectionChange';
 import { useSpeakMessage } from '../../hooks/useSpeakMessage';
 import { strings } from '../../i18n/strings';
 import { PainBar } from './PainBar';
@@ -14,16 +14,12 @@ import { PainPagerIcon } from './PainPagerIcon';
 const MAX_LEVEL = PAIN_MESSAGES.length;
 
 export function PainScaleScreen() {
-  const { routeStore } = useServices();
   const grid = computePainGrid(useFrameLayout());
   const speakMessage = useSpeakMessage();
   const [selectedMessage, setSelectedMessage] = useState(null);
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
 
-  useEffect(
-    () => routeStore.subscribeToSection(() => setSelectedMessage(null)),
-    [routeStore],
-  );
+  useSectionChange(() => setSelectedMessage(null));
 
   const reportPain = useCallback(
     message => {

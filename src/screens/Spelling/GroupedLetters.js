@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
 import { Layer } from '../../components/speaker/Layer';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { useServices } from '../../context/ServicesContext';
 import { useRoutes } from '../../context/useRoutes';
 import { LETTER_GROUPS } from '../../domain/alphabet';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { LetterGroupKey } from './LetterGroupKey';
 import { LetterKey } from './LetterKey';
 import { SaveKey } from './SaveKey';
@@ -20,9 +23,22 @@ function selectBoardRouteId(routes) {
   );
 }
 
+function FocusTarget({ children }) {
+  const viewRef = useScreenReaderFocus();
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 function RouteLayer({ routeId, children }) {
   const isVisible = useRoutes(routes => selectBoardRouteId(routes) === routeId);
-  return <Layer isVisible={isVisible}>{children}</Layer>;
+  return (
+    <Layer isVisible={isVisible}>
+      <FocusTarget>{children}</FocusTarget>
+    </Layer>
+  );
 }
 
 function GroupGrid({ grid, hasSaveKey }) {
@@ -30,7 +46,7 @@ function GroupGrid({ grid, hasSaveKey }) {
 
   function openGroup(letters) {
     // The next letter starts from the first page of groups.
-    routeStore.setPageIndex(0);
+    routeStore.setPageIndex(SECTION_ID, 0);
     routeStore.openRoute(getGroupRouteId(letters), SECTION_ID);
   }
 
@@ -63,9 +79,12 @@ function LetterGrid({ grid, letters }) {
   const { routeStore, spellingStore } = useServices();
   const routeId = getGroupRouteId(letters);
 
+  // A new layout can replace the groups with the whole alphabet.
+  useEffect(() => () => routeStore.closeRoute(routeId), [routeStore, routeId]);
+
   function selectLetter(letter) {
     spellingStore.appendLetter(letter);
-    routeStore.goBack();
+    routeStore.closeRoute(routeId);
   }
 
   function renderCell(letter) {

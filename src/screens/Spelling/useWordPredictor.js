@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import { useLayer } from '../../context/LayerContext';
@@ -17,14 +18,15 @@ function readOwnTexts(documentStore) {
   ];
 }
 
-/** Learns only while the board is in view, so that a tile's clip never waits for indexing. */
+/** Pauses behind another speaker screen, so that a tile's clip never waits for indexing. */
 export function useWordPredictor() {
   const { documentStore } = useServices();
   const { isActive } = useLayer();
+  const isPaused = useIsFocused() && !isActive;
   const [ownTexts, setOwnTexts] = useState(() => readOwnTexts(documentStore));
 
   useEffect(() => {
-    if (!isActive) {
+    if (isPaused) {
       return undefined;
     }
     function refreshOwnTexts() {
@@ -33,7 +35,7 @@ export function useWordPredictor() {
     }
     refreshOwnTexts();
     return documentStore.subscribe(refreshOwnTexts);
-  }, [documentStore, isActive]);
+  }, [documentStore, isPaused]);
 
   return useMemo(() => createWordPredictor(ownTexts), [ownTexts]);
 }

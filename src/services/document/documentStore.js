@@ -94,13 +94,13 @@ export function createDocumentStore({ storage, files }) {
   /** Saves without delay. Resolves whether the document is stored. */
   function flush() {
     clearTimeout(flushTimer);
-    flushTimer = null;
     return enqueue(writeLatestState);
   }
 
   // A timer runs after React has committed the frame of the tap.
   function scheduleFlush(delayMs = 0) {
-    flushTimer ??= setTimeout(flush, delayMs);
+    clearTimeout(flushTimer);
+    flushTimer = setTimeout(flush, delayMs);
   }
 
   /** Applies the pure function `updater` now, and saves its result later. */
