@@ -23,7 +23,7 @@ module.exports = defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview && sirv dev/dist --port ${PORT} --quiet`,
+        command: `npm run build:preview -- --no-minify && sirv dev/dist --port ${PORT} --maxage 3600 --quiet`,
         port: PORT,
         timeout: 600000,
       },
