@@ -10,7 +10,8 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   outputDir: 'build/browser-results',
   fullyParallel: true,
-  workers: availableParallelism(),
+  // The extra worker uses the time that tests spend waiting on the app's timers.
+  workers: availableParallelism() + 1,
   reporter: 'dot',
   timeout: 120000,
   expect: { timeout: 20000 },
@@ -23,7 +24,7 @@ module.exports = defineConfig({
   webServer: PREVIEW_URL
     ? undefined
     : {
-        command: `npm run build:preview -- --no-minify && sirv dev/dist --port ${PORT} --maxage 3600 --quiet`,
+        command: `npm run build:preview && sirv dev/dist --port ${PORT} --maxage 3600 --quiet`,
         port: PORT,
         timeout: 600000,
       },
