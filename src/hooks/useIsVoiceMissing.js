@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
+import { subscribeToForeground } from './subscribeToForeground';
 
 /** Checks again on each return to the screen or the app, since a voice may have been installed. */
 export function useIsVoiceMissing() {
@@ -14,12 +14,7 @@ export function useIsVoiceMissing() {
         setIsVoiceMissing(!(await speaker.hasArabicVoice()));
       }
       checkVoice();
-      const subscription = AppState.addEventListener('change', appState => {
-        if (appState === 'active') {
-          checkVoice();
-        }
-      });
-      return () => subscription.remove();
+      return subscribeToForeground(checkVoice);
     }, [speaker]),
   );
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useSetting } from '../context/useAppState';
+import { subscribeToForeground } from './subscribeToForeground';
 
 /** Keeps the display on while `isScreenVisible`: the speaker may be unable to unlock it. */
 export function useKeepAwake(isScreenVisible) {
@@ -14,13 +14,9 @@ export function useKeepAwake(isScreenVisible) {
     }
     keepAwake.activate();
     // Android may have replaced the Activity that held the flag.
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        keepAwake.activate();
-      }
-    });
+    const unsubscribe = subscribeToForeground(keepAwake.activate);
     return () => {
-      subscription.remove();
+      unsubscribe();
       keepAwake.deactivate();
     };
   }, [isEnabled, keepAwake]);
