@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { getVisibleSectionId } from '../services/routeStore';
 import { useServices } from './ServicesContext';
 
 export function useRoutes(selector) {
@@ -13,5 +14,5 @@ export function usePageIndex(routeId) {
 }
 
 export function useIsSectionVisible(sectionId) {
-  return useRoutes(routes => routes.at(-1).sectionId === sectionId);
+  return useRoutes(routes => getVisibleSectionId(routes) === sectionId);
 }

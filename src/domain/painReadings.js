@@ -37,14 +37,10 @@ export function findCorrectedEntryIds(log) {
  */
 export function selectPainReadings(log, now) {
   const correctedIds = findCorrectedEntryIds(log);
-  const readings = filterLog(log, 'pain')
-    .filter(entry => !correctedIds.has(entry.id))
-    .map(entry => ({
-      time: Date.parse(entry.spokenAt),
-      level: entry.painLevel,
-    }))
-    .filter(({ time }) => time <= now)
-    .sort((a, b) => a.time - b.time);
+  const readings = sortNewestFirst(filterLog(log, 'pain'))
+    .filter(({ entry, time }) => time <= now && !correctedIds.has(entry.id))
+    .map(({ entry, time }) => ({ time, level: entry.painLevel }))
+    .reverse();
   const selectRange = range =>
     readings.filter(({ time }) => now - time <= PAIN_RANGE_DURATIONS_MS[range]);
 

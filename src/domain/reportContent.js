@@ -53,10 +53,11 @@ function listFrequentMessages(entries) {
 
 /** What the handover report holds at `now` (epoch milliseconds). */
 export function createReportContent({ settings, log }, now) {
-  const entries = sortNewestFirst(log).map(({ entry }) => entry);
-  const weekEntries = entries.filter(
-    entry => now - Date.parse(entry.spokenAt) <= PAIN_RANGE_DURATIONS_MS.week,
-  );
+  const timedEntries = sortNewestFirst(log);
+  const entries = timedEntries.map(({ entry }) => entry);
+  const weekEntries = timedEntries
+    .filter(({ time }) => now - time <= PAIN_RANGE_DURATIONS_MS.week)
+    .map(({ entry }) => entry);
   const urgentMessages = groupByText(weekEntries.filter(isUrgentEntry));
   const bodyPartMessages = groupByText(weekEntries.filter(isBodyPartEntry));
   const correctedIds = findCorrectedEntryIds(log);

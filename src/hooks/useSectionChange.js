@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { getVisibleSectionId } from '../services/routeStore';
 
 /**
  * Calls `onChange(sectionId)` when another section comes into view, and on
@@ -12,15 +13,15 @@ export function useSectionChange(onChange) {
   const handleChange = useEffectEvent(onChange);
 
   useEffect(() => {
-    const getSectionId = state => state.routes.at(-1).sectionId;
     const unsubscribers = [
       navigation.addListener('blur', () => handleChange(null)),
       navigation.addListener('focus', () =>
-        handleChange(getSectionId(routeStore.getState())),
+        handleChange(getVisibleSectionId(routeStore.getState().routes)),
       ),
       routeStore.subscribe((state, previousState) => {
-        if (getSectionId(state) !== getSectionId(previousState)) {
-          handleChange(getSectionId(state));
+        const sectionId = getVisibleSectionId(state.routes);
+        if (sectionId !== getVisibleSectionId(previousState.routes)) {
+          handleChange(sectionId);
         }
       }),
     ];

@@ -6,6 +6,10 @@ const INITIAL_STATE = {
   routes: [{ id: 'home', sectionId: 'home', pageIndex: 0 }],
 };
 
+export function getVisibleSectionId(routes) {
+  return routes.at(-1).sectionId;
+}
+
 /** The stack of open speaker screens. The last route is the one in view. */
 export function createRouteStore() {
   const store = createStore(() => INITIAL_STATE);

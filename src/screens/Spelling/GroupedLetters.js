@@ -32,11 +32,13 @@ function FocusTarget({ children }) {
   );
 }
 
-function RouteLayer({ routeId, children }) {
+function GridLayer({ routeId, ...gridProps }) {
   const isVisible = useRoutes(routes => selectBoardRouteId(routes) === routeId);
   return (
     <Layer isVisible={isVisible}>
-      <FocusTarget>{children}</FocusTarget>
+      <FocusTarget>
+        <PagedGrid routeId={routeId} {...gridProps} />
+      </FocusTarget>
     </Layer>
   );
 }
@@ -64,14 +66,12 @@ function GroupGrid({ grid, hasSaveKey }) {
   }
 
   return (
-    <RouteLayer routeId={SECTION_ID}>
-      <PagedGrid
-        routeId={SECTION_ID}
-        grid={grid}
-        items={hasSaveKey ? [...LETTER_GROUPS, SAVE_ITEM] : LETTER_GROUPS}
-        renderCells={items => items.map(renderCell)}
-      />
-    </RouteLayer>
+    <GridLayer
+      routeId={SECTION_ID}
+      grid={grid}
+      items={hasSaveKey ? [...LETTER_GROUPS, SAVE_ITEM] : LETTER_GROUPS}
+      renderCells={items => items.map(renderCell)}
+    />
   );
 }
 
@@ -100,14 +100,12 @@ function LetterGrid({ grid, letters }) {
   }
 
   return (
-    <RouteLayer routeId={routeId}>
-      <PagedGrid
-        routeId={routeId}
-        grid={grid}
-        items={letters}
-        renderCells={items => items.map(renderCell)}
-      />
-    </RouteLayer>
+    <GridLayer
+      routeId={routeId}
+      grid={grid}
+      items={letters}
+      renderCells={items => items.map(renderCell)}
+    />
   );
 }
 
