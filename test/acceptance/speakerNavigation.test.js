@@ -1,11 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TOUCH_PAUSE_MS } from '../../src/hooks/usePreloadedCount';
 import {
   createCustomPhrase,
   createLogEntry,
   createRows,
 } from '../fixtures/documents';
-import { runIdleCallbacks } from '../support/idleCallbacks';
+import {
+  runIdleCallbacks,
+  runPendingIdleCallbacks,
+} from '../support/idleCallbacks';
 import {
   advanceTime,
   fireTouch,
@@ -49,6 +52,19 @@ describe('a preloaded section', () => {
     await runIdleCallbacks();
 
     expect(queryMounted('pain-1')).toBeNull();
+  });
+
+  test('is discarded if a finger lands before its render commits', async () => {
+    await renderApp();
+    // The first step covers Home, and the second one Urgent.
+    await runPendingIdleCallbacks();
+
+    await act(async () => {
+      await runPendingIdleCallbacks();
+      await fireTouch(screen.getByTestId('toolbar-yes'), 'down');
+    });
+
+    expect(queryMounted('phrase-ur_weakness')).toBeNull();
   });
 
   test('mounts when the pause after a touch ends', async () => {

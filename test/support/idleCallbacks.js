@@ -9,10 +9,16 @@ global.requestIdleCallback = callback => {
 };
 global.cancelIdleCallback = callback => pendingCallbacks.delete(callback);
 
+/** Runs the idle callbacks that have been requested so far. */
+export async function runPendingIdleCallbacks() {
+  const callbacks = [...pendingCallbacks];
+  pendingCallbacks.clear();
+  await act(async () => callbacks.forEach(callback => callback()));
+}
+
 /** Runs every idle callback, including those that the first ones request. */
 export async function runIdleCallbacks() {
-  for (const callback of pendingCallbacks) {
-    pendingCallbacks.delete(callback);
-    await act(async () => callback());
+  while (pendingCallbacks.size > 0) {
+    await runPendingIdleCallbacks();
   }
 }

@@ -62,19 +62,20 @@ export function pressRole(role, name) {
   return pressElement(screen.getByRole(role, { name }));
 }
 
-/** Presses each button in turn, at two presses a second. */
-export async function pressButtons(names) {
-  for (const name of names) {
-    await pressButton(name);
+/** Calls `press` on each of `targets` in turn, at two presses a second. */
+async function pressEach(targets, press) {
+  for (const target of targets) {
+    await press(target);
     await advanceTime(500);
   }
 }
 
-export async function pressTestIds(testIDs) {
-  for (const testID of testIDs) {
-    await pressTestId(testID);
-    await advanceTime(500);
-  }
+export function pressButtons(names) {
+  return pressEach(names, pressButton);
+}
+
+export function pressTestIds(testIDs) {
+  return pressEach(testIDs, pressTestId);
 }
 
 export async function holdElement(element, durationMs) {
@@ -94,8 +95,7 @@ function hasNextPage() {
 
 export async function turnPage() {
   expect(hasNextPage()).toBe(true);
-  await pressTestId('page-next');
-  await advanceTime(500);
+  await pressTestIds(['page-next']);
 }
 
 export function listTestIds(pattern) {
