@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -57,8 +57,11 @@ export function useCarerContentStyle() {
 }
 
 // The title commits first, so that the screen slides in while the rest renders.
+// useDeferredValue would render the rest in slices, which takes longer.
 function Deferred({ children }) {
-  return useDeferredValue(true, false) ? children : null;
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => setIsMounted(true), []);
+  return isMounted ? children : null;
 }
 
 /** The frame of every carer screen. `footer` stays above the keyboard. */
