@@ -113,6 +113,22 @@ for (const { insets, ...viewport } of DEVICES) {
   }
 }
 
+test('long Most Used labels show whole on a one-page Home at 375 x 667', async ({
+  page,
+}) => {
+  const options = { insets: { top: 20, bottom: 0 }, settings: { fontStep: 3 } };
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openApp(page, { document, ...options });
+
+  const { faults, reachedTestIds } = await auditSteps(page, [], {
+    ...options,
+    truncatableText: TEXT_OF_80_CHARACTERS,
+  });
+
+  expect(faults).toEqual([]);
+  expect(reachedTestIds).toContain('home-numbers');
+});
+
 for (const [expectedFault, css] of [
   ['is clipped', '[dir=auto] { padding-top: 60px !important }'],
   ['is broken across lines', '[dir=auto] { width: 20px }'],

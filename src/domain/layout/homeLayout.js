@@ -1,6 +1,11 @@
 import { divideLength } from './gridLayout';
 import { GAP, NARROW_GAP } from './sizes';
-import { enlargePictures, fitsLabels, getMinTileHeight } from './tileFace';
+import {
+  enlargePictures,
+  fitShapeToLabel,
+  fitsLabels,
+  getMinTileHeight,
+} from './tileFace';
 
 export const HOME_COLUMN_COUNT = 3;
 export const HOME_HEADING_HEIGHT = 28;
@@ -11,10 +16,7 @@ const TILE_ROW_COUNT = MOST_USED_ROW_COUNT + MENU_ROW_COUNT;
 const MENU_ROW_SHARE = 0.185;
 const WIDE_ROW_SHARE = 0.1;
 
-function fitHomeLayout(
-  { frame, menuLabels, phraseLabels, mostUsedLabels },
-  gap,
-) {
+function fitHomeLayout({ frame, menuLabels, phraseLabels }, gap) {
   const { content, minTileSize, tileFontSize, fontScale } = frame;
   const baseShape = {
     width: divideLength(content.width, HOME_COLUMN_COUNT, gap),
@@ -35,7 +37,7 @@ function fitHomeLayout(
   const wideHeight = Math.max(minTileSize, content.height * WIDE_ROW_SHARE);
   const rowsHeight =
     content.height - HOME_HEADING_HEIGHT - wideHeight - TILE_ROW_COUNT * gap;
-  // No height depends on mostUsedLabels, or the menu tiles would move.
+  // No height depends on the phrases in Most Used, or the menu tiles would move.
   const spareHeight =
     rowsHeight -
     MOST_USED_ROW_COUNT * getMinTileHeight(phraseLabels, mostUsedShape);
@@ -50,9 +52,7 @@ function fitHomeLayout(
     (rowsHeight - MENU_ROW_COUNT * menuShape.height) / MOST_USED_ROW_COUNT;
 
   const isFitting =
-    mostUsedShape.height >= minTileSize &&
-    fitsLabels(mostUsedLabels, mostUsedShape) &&
-    fitsLabels(menuLabels, menuShape);
+    mostUsedShape.height >= minTileSize && fitsLabels(menuLabels, menuShape);
   if (!isFitting) {
     return null;
   }
@@ -73,11 +73,19 @@ function fitHomeLayout(
 /**
  * Home on one page: two rows kept for Most Used, three rows of menu tiles and one
  * wide tile. The rows leave room for any of `phraseLabels` where they can.
- * Returns null, so that Home pages, if `mostUsedLabels` do not fit.
+ * Returns null, so that Home pages, if `mostUsedLabels` do not fit even in a
+ * smaller font.
  */
-export function computeSinglePageHomeLayout(options) {
-  return (
-    fitHomeLayout({ ...options, mostUsedLabels: options.phraseLabels }, GAP) ??
-    fitHomeLayout(options, NARROW_GAP)
-  );
+export function computeSinglePageHomeLayout({ mostUsedLabels, ...options }) {
+  const layout = fitHomeLayout(options, GAP);
+  if (layout && fitsLabels(options.phraseLabels, layout.mostUsedShape)) {
+    return layout;
+  }
+  const compactLayout = fitHomeLayout(options, NARROW_GAP);
+  const isFitting =
+    compactLayout !== null &&
+    mostUsedLabels.every(label =>
+      fitShapeToLabel(compactLayout.mostUsedShape, label),
+    );
+  return isFitting ? compactLayout : null;
 }

@@ -4,8 +4,9 @@ import { computeSinglePageHomeLayout } from './homeLayout';
 
 const phraseLabels = BUNDLED_PHRASES.map(phrase => phrase.text);
 
-function computeLayout({ fontStep, ...windowSize }, mostUsedLabels) {
-  const insets = { top: 24, right: 0, bottom: 24, left: 0 };
+function computeLayout(device, mostUsedLabels) {
+  const { fontStep, top = 24, bottom = 24, ...windowSize } = device;
+  const insets = { top, right: 0, bottom, left: 0 };
   const frame = computeFrameLayout({
     windowSize,
     insets,
@@ -39,6 +40,24 @@ test('every bundled phrase fits in Most Used at 360 x 800 by default', () => {
   expect(
     computeLayout({ width: 360, height: 800, fontStep: 3 }, phraseLabels),
   ).not.toBeNull();
+});
+
+test.each([
+  { width: 360, height: 740, fontStep: 3 },
+  { width: 375, height: 667, top: 20, bottom: 0, fontStep: 3 },
+  { width: 390, height: 844, top: 47, bottom: 34, fontStep: 4 },
+])(
+  'no bundled phrase makes Home page at $width x $height, font step $fontStep',
+  device => {
+    expect(computeLayout(device, phraseLabels)).not.toBeNull();
+  },
+);
+
+test('Home pages rather than shrink a Most Used label by over a fifth', () => {
+  const device = { width: 360, height: 640, fontStep: 2 };
+
+  expect(computeLayout(device, [])).not.toBeNull();
+  expect(computeLayout(device, phraseLabels)).toBeNull();
 });
 
 test('Home pages at the largest font step on a phone', () => {

@@ -11,6 +11,7 @@ const MAX_PICTURE_WIDTH_RATIO = 0.75;
 const MAX_ROW_PICTURE_WIDTH_RATIO = 0.32;
 const PICTURE_FILL_RATIO = 0.94;
 const PICTURE_SIZE_STEP = 4;
+const LABEL_FONT_RATIOS = [1, 0.95, 0.9, 0.85, 0.8];
 
 function getLabelWidth({ width, isRow, minPictureSize }) {
   return isRow
@@ -48,6 +49,15 @@ export function fitsLabels(labels, shape) {
     getMinTileHeight(labels, shape) <= shape.height &&
     measureWidestWord(labels, shape.fontSize) <= getLabelWidth(shape)
   );
+}
+
+/** `shape` with its font up to a fifth smaller, so that `label` shows whole. Null if it cannot. */
+export function fitShapeToLabel(shape, label) {
+  const shapes = LABEL_FONT_RATIOS.map(ratio => ({
+    ...shape,
+    fontSize: shape.fontSize * ratio,
+  }));
+  return shapes.find(candidate => fitsLabels([label], candidate)) ?? null;
 }
 
 function enlargeRowPicture(shape, labels) {

@@ -4,7 +4,9 @@ import { PhraseTile } from '../../components/speaker/PhraseTile';
 import { findSection, MENU_SECTIONS } from '../../components/speaker/sections';
 import { Column, Fill } from '../../components/Flex';
 import { HOME_COLUMN_COUNT } from '../../domain/layout/homeLayout';
+import { fitShapeToLabel } from '../../domain/layout/tileFace';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
+import { formatTileLabel } from '../../i18n/tileLabels';
 import { HomeHeading } from './HomeHeading';
 import { MenuTile } from './MenuTile';
 
@@ -28,7 +30,10 @@ export function SinglePageHome({ layout, mostUsedPhrases }) {
                 key={phrase.phraseKey}
                 isMostUsed
                 phrase={phrase}
-                shape={mostUsedShape}
+                shape={
+                  fitShapeToLabel(mostUsedShape, formatTileLabel(phrase)) ??
+                  mostUsedShape
+                }
               />
             ))}
           </GridRows>
