@@ -20,10 +20,15 @@ function createPlayer(audioSource) {
     await Promise.all([waitForEvent('ended'), audio.play()]);
   }
 
-  function release() {
-    audio.pause();
+  function unload() {
     audio.removeAttribute('src');
     audio.load();
+  }
+
+  // As on a phone, the caller does not wait for the player to be freed.
+  function release() {
+    audio.pause();
+    setTimeout(unload);
   }
 
   return { load, play, release };
