@@ -7,7 +7,7 @@ const RELEASE_TOLERANCE = 40;
 // A tremor can land this far away, on a neighbour: Yes must not turn into No.
 const BOUNCE_RADIUS = 30;
 // Longer contact is a resting hand, and lifting it must not speak.
-const MAX_PRESS_DURATION_MS = 10000;
+export const MAX_PRESS_DURATION_MS = 10000;
 
 function isWithinBounds(point, bounds, tolerance) {
   return (

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useFrameLayout } from './useFrameLayout';
 
@@ -18,7 +18,8 @@ export function usePreloadedCount(sectionCount) {
   const [preloaded, setPreloaded] = useState({ frame, count: 0 });
   const count = preloaded.frame === frame ? preloaded.count : 0;
 
-  useEffect(() => {
+  // A passive effect can run after the next touch, and would cancel its pause.
+  useLayoutEffect(() => {
     const nextCount = isFocused ? Math.min(count + 1, sectionCount) : 0;
     if (nextCount === count) {
       return undefined;
@@ -46,7 +47,11 @@ export function usePreloadedCount(sectionCount) {
     }
 
     requestStep();
-    const unsubscribe = touchEvents.subscribe(postponeStep);
+    const unsubscribe = touchEvents.subscribe(({ isPressed }) => {
+      if (isPressed) {
+        postponeStep();
+      }
+    });
     return () => {
       cancelStep();
       unsubscribe();

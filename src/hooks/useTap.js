@@ -45,7 +45,7 @@ export function useTap({ width, height, disabled, changesLayout, onPress }) {
       point: { x: absoluteX, y: absoluteY },
       bounds: { x: absoluteX - x, y: absoluteY - y, width, height },
     };
-    touchEvents.emitTouch();
+    touchEvents.emitTouch({ targetId, isPressed: true });
     clearTimeout(flashTimerRef.current);
     setIsHighlighted(!disabled);
   }
@@ -53,6 +53,7 @@ export function useTap({ width, height, disabled, changesLayout, onPress }) {
   function cancelContact() {
     if (contactRef.current) {
       contactRef.current = null;
+      touchEvents.emitTouch({ targetId, isPressed: false });
       setIsHighlighted(false);
     }
   }

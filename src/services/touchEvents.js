@@ -1,9 +1,9 @@
-/** Tells background work that a finger has landed on a speaker control. */
+/** Reports `{ targetId, isPressed }` when a finger lands on a speaker control or leaves it. */
 export function createTouchEvents() {
   const listeners = new Set();
 
   return {
-    emitTouch: () => listeners.forEach(listener => listener()),
+    emitTouch: touch => listeners.forEach(listener => listener(touch)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pressTestId } from '../support/interactions';
+import {
+  advanceTime,
+  fireTouch,
+  holdElement,
+  pressTestId,
+} from '../support/interactions';
 import { renderSection } from '../support/renderApp';
 
 async function openPainDisplay() {
@@ -31,6 +36,48 @@ test('an answer leaves the pain display open', async () => {
   await pressTestId('display-yes');
 
   expect(screen.getByTestId('pain-display')).toBeOnTheScreen();
+});
+
+describe('a press that outlasts the 5 s of the pain display', () => {
+  async function startLatePress() {
+    const app = await openPainDisplay();
+    await advanceTime(4800);
+    await fireTouch(screen.getByTestId('display-yes'), 'down');
+    await advanceTime(500);
+    return app;
+  }
+
+  test('speaks when it is released', async () => {
+    const { speaker } = await startLatePress();
+
+    await fireTouch(screen.getByTestId('display-yes'), 'up');
+
+    expect(speaker.calls.at(-1).audioSource).toBe('standard/answer_yes.mp3');
+  });
+
+  test.each(['up', 'cancel'])('ends the display on touch %s', async type => {
+    await startLatePress();
+
+    await fireTouch(screen.getByTestId('display-yes'), type);
+
+    expect(screen.queryByTestId('pain-display')).toBeNull();
+  });
+
+  test('keeps the display open when another finger lifts', async () => {
+    await startLatePress();
+
+    await holdElement(screen.getByTestId('display-no'), 100);
+
+    expect(screen.getByTestId('pain-display')).toBeOnTheScreen();
+  });
+
+  test('stops holding the display open once it is a resting hand', async () => {
+    await startLatePress();
+
+    await advanceTime(10000);
+
+    expect(screen.queryByTestId('pain-display')).toBeNull();
+  });
 });
 
 test('a paged Pain Scale names every hidden level on its page button', async () => {

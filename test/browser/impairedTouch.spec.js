@@ -33,6 +33,19 @@ test('a touch held for 3 s speaks once', async ({ page }) => {
   expect(await readLoggedTexts(page)).toEqual(['أريد ماء']);
 });
 
+test('a touch held past the end of the pain display still speaks', async ({
+  page,
+}) => {
+  await tapControls(page, 'home-pain', 'pain-8');
+  const dispatchTouch = await createTouchDispatcher(page);
+
+  await dispatchTouch('touchStart', await findCenter(page, 'display-yes'));
+  await page.waitForTimeout(5000);
+  await dispatchTouch('touchEnd');
+
+  expect(await readLoggedTexts(page)).toContain('نعم');
+});
+
 test('a touch that drifts 30 dp onto the next tile speaks the first', async ({
   page,
 }) => {

@@ -1,15 +1,15 @@
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
-import { PainFace } from './PainFace';
 import {
   FullScreenDisplay,
   useDisplayContentSize,
 } from '../../components/speaker/FullScreenDisplay';
 import { useElapsedFraction } from '../../hooks/useElapsedFraction';
-import { useTimeout } from '../../hooks/useTimeout';
 import { formatArabicIndicDigits } from '../../i18n/formatDigits';
 import { getPainColors } from '../../theme/palettes';
+import { PainFace } from './PainFace';
+import { useTimeoutAfterPress } from './useTimeoutAfterPress';
 
 const DISPLAY_DURATION_MS = 5000;
 
@@ -38,7 +38,7 @@ export function PainDisplay({ message, onClose }) {
   const { fill, text } = getPainColors(message.painLevel);
   // One hundredth of the height that the content may take at this width.
   const unit = Math.min(height, 2 * width) / 100;
-  useTimeout(onClose, DISPLAY_DURATION_MS);
+  useTimeoutAfterPress(onClose, DISPLAY_DURATION_MS);
 
   return (
     <FullScreenDisplay
