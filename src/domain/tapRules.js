@@ -6,6 +6,8 @@ export const DEBOUNCE_INTERVAL_MS = 400;
 const RELEASE_TOLERANCE = 40;
 // A tremor can land this far away, on a neighbour: Yes must not turn into No.
 const BOUNCE_RADIUS = 30;
+// A finger that is back sooner only lost contact in the middle of one press.
+const MIN_RELEASE_GAP_MS = 200;
 // Longer contact is a resting hand, and lifting it must not speak.
 export const MAX_PRESS_DURATION_MS = 10000;
 
@@ -39,7 +41,8 @@ function isSamePosition({ point }, earlierTap) {
 function isRepeatedTap(tap, earlierTap) {
   const isWithinInterval =
     tap.startTime - earlierTap.startTime < DEBOUNCE_INTERVAL_MS ||
-    tap.endTime - earlierTap.endTime < DEBOUNCE_INTERVAL_MS;
+    tap.endTime - earlierTap.endTime < DEBOUNCE_INTERVAL_MS ||
+    tap.startTime - earlierTap.endTime < MIN_RELEASE_GAP_MS;
   const isSameTarget =
     tap.targetId === earlierTap.targetId || isSamePosition(tap, earlierTap);
   return isWithinInterval && isSameTarget;
@@ -48,7 +51,7 @@ function isRepeatedTap(tap, earlierTap) {
 function isRestingContact(tap, earlierTaps) {
   return (
     tap.endTime - tap.startTime > MAX_PRESS_DURATION_MS ||
-    earlierTaps.some(earlierTap => earlierTap.startTime > tap.startTime)
+    earlierTaps.some(earlierTap => earlierTap.endTime > tap.startTime)
   );
 }
 

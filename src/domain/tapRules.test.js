@@ -47,6 +47,22 @@ test('the slow second press of a double tap is ignored', () => {
 });
 
 test.each([
+  [199, false],
+  [200, true],
+])(
+  'a slow press that resumes %i ms after a release is intended: %s',
+  (gapMs, expected) => {
+    const startTime = 1000 + gapMs;
+
+    expect(
+      isIntendedTap(createTap('yes', 0, startTime, startTime + 500), [
+        createTap('yes', 0, 0, 1000),
+      ]),
+    ).toBe(expected);
+  },
+);
+
+test.each([
   [10000, true],
   [10001, false],
 ])('a contact of %i ms is intended: %s', (durationMs, expected) => {

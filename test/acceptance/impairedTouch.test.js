@@ -138,6 +138,32 @@ describe('slow and drifting presses', () => {
       { audioSource: 'standard/bn_water.mp3' },
     ]);
   });
+
+  test('a palm that lands on No during a press on Yes says nothing', async () => {
+    const { speaker } = await renderApp();
+    await fireTouch(getButton('نعم'), 'down');
+    await advanceTime(500);
+    await fireTouch(getButton('لا'), 'down');
+    await advanceTime(1000);
+
+    await fireTouch(getButton('نعم'), 'up');
+    await advanceTime(100);
+    await fireTouch(getButton('لا'), 'up');
+
+    expect(speaker.calls).toMatchObject([
+      { audioSource: 'standard/answer_yes.mp3' },
+    ]);
+  });
+
+  test('a press on a category that briefly loses contact speaks nothing', async () => {
+    const { speaker } = await renderApp();
+    await holdElement(getButton('احتياجاتي'), 1000, SAME_POSITION);
+    await advanceTime(50);
+
+    await holdElement(getButton('أريد ماء'), 500, SAME_POSITION);
+
+    expect(speaker.calls).toEqual([]);
+  });
 });
 
 test('a tapped tile flashes for 300 ms', async () => {

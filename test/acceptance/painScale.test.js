@@ -71,6 +71,16 @@ describe('a press that outlasts the 5 s of the pain display', () => {
     expect(screen.getByTestId('pain-display')).toBeOnTheScreen();
   });
 
+  test('does not shorten the time allowed for a later press', async () => {
+    await startLatePress();
+    await advanceTime(9000);
+
+    await fireTouch(screen.getByTestId('display-no'), 'down');
+    await advanceTime(2000);
+
+    expect(screen.getByTestId('pain-display')).toBeOnTheScreen();
+  });
+
   test('stops holding the display open once it is a resting hand', async () => {
     await startLatePress();
 

@@ -78,10 +78,10 @@ export function pressTestIds(testIDs) {
   return pressEach(testIDs, pressTestId);
 }
 
-export async function holdElement(element, durationMs) {
-  await fireTouch(element, 'down');
+export async function holdElement(element, durationMs, position) {
+  await fireTouch(element, 'down', position);
   await advanceTime(durationMs);
-  await fireTouch(element, 'up');
+  await fireTouch(element, 'up', position);
 }
 
 export function openSettings() {

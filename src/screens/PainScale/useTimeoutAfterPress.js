@@ -18,6 +18,15 @@ function useIsPressHeld() {
     [touchEvents],
   );
 
+  // A longer contact is a resting hand.
+  useEffect(() => {
+    if (pressedIds.length === 0) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setPressedIds([]), MAX_PRESS_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [pressedIds]);
+
   return pressedIds.length > 0;
 }
 
@@ -31,7 +40,6 @@ export function useTimeoutAfterPress(onTimeout, delayMs) {
   const handleTimeout = useEffectEvent(onTimeout);
 
   useTimeout(() => setHasElapsed(true), delayMs);
-  useTimeout(onTimeout, delayMs + MAX_PRESS_DURATION_MS);
   useEffect(() => {
     if (hasElapsed && !isPressHeld) {
       handleTimeout();
