@@ -5,9 +5,11 @@ import { AccessibilityInfo } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useServices } from '../../context/ServicesContext';
 import { useCaption } from '../../context/useCaption';
+import { useIsSectionVisible } from '../../context/useRoutes';
 import {
   BANNER_PADDING,
   computeBannerLayout,
+  computeBannerTop,
   NOTICE_CLOSE_ICON_SIZE,
   NOTICE_ENGLISH_FONT_SIZE,
   NOTICE_FONT_SIZE,
@@ -69,12 +71,14 @@ function getTestId(noticeCode) {
   return noticeCode === 'low_volume' ? 'volume-warning' : 'speech-error-banner';
 }
 
-function Banner({ message, noticeCode }) {
+function Banner({ message, noticeCode, isLocked }) {
   const frame = useFrameLayout();
   const { targetVariants } = useTheme();
   const { captionStore } = useServices();
   const notice = strings.speaker.speechNotices[noticeCode];
   const { fontSize, height } = computeBannerLayout(frame, message, notice);
+  const isOverAnswers = useIsSectionVisible('yesno') || isLocked;
+  const top = computeBannerTop(frame, height, isOverAnswers);
 
   useEffect(() => {
     if (notice) {
@@ -83,9 +87,7 @@ function Banner({ message, noticeCode }) {
   }, [notice]);
 
   return (
-    <Overlay
-      style={{ top: frame.headerBottom + GAP, start: frame.margins.start }}
-    >
+    <Overlay style={{ top, start: frame.margins.start }}>
       <TapTarget
         changesLayout
         label={[message.text, notice, strings.common.close]
@@ -122,7 +124,7 @@ function Banner({ message, noticeCode }) {
  * tile or caption. After a failure it stays until a tap, another message or
  * another screen; otherwise it also leaves by itself, because it covers tiles.
  */
-export function MessageBanner() {
+export function MessageBanner({ isLocked }) {
   const captionLayout = useCaptionLayout();
   const { captionStore } = useServices();
   const caption = useCaption();
@@ -146,6 +148,6 @@ export function MessageBanner() {
   }, [caption, isTemporary, captionStore]);
 
   return isVisible ? (
-    <Banner message={message} noticeCode={noticeCode} />
+    <Banner message={message} noticeCode={noticeCode} isLocked={isLocked} />
   ) : null;
 }

@@ -35,7 +35,7 @@ export function SpeakerFrame({ isLocked, onOpenSettings, children }) {
       <ReadingArea isLocked={isLocked} />
       <Fill style={{ marginStart: contentStart }}>{children}</Fill>
       {!isLocked && <SectionToolbar />}
-      <MessageBanner />
+      <MessageBanner isLocked={isLocked} />
     </Screen>
   );
 }

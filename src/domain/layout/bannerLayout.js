@@ -41,3 +41,15 @@ export function computeBannerLayout(frame, { text, textEn }, notice) {
       2 * GAP,
   };
 }
+
+/**
+ * A banner sits under the header. Over a stacked Yes and No it sits between them,
+ * so that it hides the centre of neither and takes no more taps from Yes than No.
+ */
+export function computeBannerTop(frame, height, isOverAnswers) {
+  const { content, headerBottom, isOneHanded } = frame;
+  const isBetweenAnswers =
+    isOverAnswers && !isOneHanded && content.height >= content.width;
+  const offset = isBetweenAnswers ? (content.height - height) / 2 : 0;
+  return headerBottom + GAP + offset;
+}
