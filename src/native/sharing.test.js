@@ -37,6 +37,15 @@ test('shares the content under the given name and type', async () => {
   });
 });
 
+test('gives each share its own address', async () => {
+  await shareReport();
+  await shareReport();
+
+  const [[firstUri], [secondUri]] = shareAsync.mock.calls;
+
+  expect(secondUri).not.toBe(firstUri);
+});
+
 test('keeps the copy for the receiving app on Android only', async () => {
   await shareReport();
 

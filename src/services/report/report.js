@@ -2,7 +2,6 @@ import { createReportContent } from '../../domain/reportContent';
 import { fonts } from '../../theme/theme';
 import { renderPage } from './page';
 
-// One name for every report: on Android each share then replaces the last copy.
 const PDF_FILE_NAME = 'nabra-handover-report.pdf';
 
 /**
