@@ -38,10 +38,21 @@ function mergePhrasesByText(currentPhrases, lostPhrases) {
   return phrases;
 }
 
+// A restored backup can hold an earlier version of a lost phrase, under the same id.
+function selectLatestVersion(phrase, lostPhrases) {
+  const lostPhrase = lostPhrases.find(({ id }) => id === phrase.id);
+  const isOutdated =
+    lostPhrase &&
+    Date.parse(lostPhrase.updatedAt) > Date.parse(phrase.updatedAt);
+  return isOutdated ? lostPhrase : phrase;
+}
+
 /** Replaces the settings, and keeps phrases that were added after the loss. */
 export function applySnapshot(document, snapshot) {
   const customPhrases = mergePhrasesByText(
-    document.customPhrases,
+    document.customPhrases.map(phrase =>
+      selectLatestVersion(phrase, snapshot.customPhrases),
+    ),
     excludePhrases(snapshot.customPhrases, document.customPhrases),
   ).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   if (

@@ -62,3 +62,25 @@ describe('a lost phrase that the carer typed again', () => {
     expect(restorePhrases([], lostPhrases)).toHaveLength(1);
   });
 });
+
+describe('a lost phrase that a backup brought back', () => {
+  const earlierPhrase = createTeaPhrase('tea', {
+    updatedAt: '2027-01-01T10:00:00.000Z',
+  });
+  const laterPhrase = createTeaPhrase('tea', {
+    updatedAt: '2027-01-02T10:00:00.000Z',
+    recording: RECORDING,
+  });
+
+  test('gets the recording that was added after the backup', () => {
+    expect(restorePhrases([earlierPhrase], [laterPhrase])).toEqual([
+      laterPhrase,
+    ]);
+  });
+
+  test('keeps an edit that was made after the loss', () => {
+    expect(restorePhrases([laterPhrase], [earlierPhrase])).toEqual([
+      laterPhrase,
+    ]);
+  });
+});

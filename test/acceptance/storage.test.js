@@ -72,6 +72,31 @@ test('asks for an update when the data is from a newer version', async () => {
   expect(screen.getByText(notices.newer_version.message)).toBeOnTheScreen();
 });
 
+describe('while the stored data is unread', () => {
+  async function renderLogOfUnreadData() {
+    await renderWithStoredText('{"version":2}');
+    await openSettings();
+    await pressTestId('settings-log');
+  }
+
+  test('the log says that earlier messages are missing', async () => {
+    await renderLogOfUnreadData();
+
+    expect(screen.getByText(strings.storage.unreadData)).toBeOnTheScreen();
+  });
+
+  test.each(['report-print', 'report-share'])(
+    '%s is disabled',
+    async testID => {
+      await renderLogOfUnreadData();
+
+      await pressTestId('log-report');
+
+      expect(screen.getByTestId(testID)).toBeDisabled();
+    },
+  );
+});
+
 test('keeps the snapshot of a newer version when the document is corrupt', async () => {
   const snapshotText = '{"version":"2","customPhrases":[]}';
   const files = createFakeFiles();

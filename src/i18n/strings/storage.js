@@ -28,6 +28,10 @@ export const storage = {
     },
   },
   recoveryHint: 'في الإعدادات بيانات سابقة يمكن استعادتها.',
+  unreadData:
+    'لم يفتح التطبيق البيانات المحفوظة، فلا تظهر الرسائل السابقة ولا يتوفّر التقرير. يُرجى إعادة تشغيله أو تحديثه.',
+  unreadDataEn:
+    'The saved data did not open, so earlier messages and the report are unavailable. Restart or update the app.',
 
   snapshot: {
     title: 'بيانات سابقة يمكن استعادتها',
@@ -38,7 +42,7 @@ export const storage = {
     restore: 'استعادة',
     restoreTitle: 'استعادة البيانات السابقة؟',
     restoreMessage:
-      'تحلّ الإعدادات السابقة محلّ الحالية، وتعود العبارات المفقودة. تبقى العبارات الحالية وسجل الاستخدام دون تغيير.',
+      'تحلّ الإعدادات السابقة محلّ الحالية، وتعود العبارات المفقودة. تبقى العبارات الحالية بأحدث تعديل لها، ولا يتغيّر سجل الاستخدام.',
     discard: 'حذف',
     discardTitle: 'حذف البيانات السابقة؟',
     discardMessage:

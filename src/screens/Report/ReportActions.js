@@ -29,7 +29,7 @@ const ActionButton = styled(RowButton)`
   padding: 4px 8px;
 `;
 
-export function ReportActions() {
+export function ReportActions({ disabled }) {
   const { report } = useServices();
   const { runningTask, runTask } = useExclusiveTask();
   const [notice, setNotice] = useState(null);
@@ -40,7 +40,7 @@ export function ReportActions() {
       label: ar[action],
       labelEn: en[action],
       isBusy: runningTask === action,
-      disabled: runningTask !== null,
+      disabled: disabled || runningTask !== null,
       onPress: () =>
         runTask(action, async () => {
           setNotice(null);

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { useCarerContentStyle } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Flex';
+import { UnreadDataNotice } from '../../components/UnreadDataNotice';
 import { filterLog, groupLogByDay } from '../../domain/logSections';
 import {
   findCorrectedEntryIds,
@@ -55,6 +56,7 @@ export function LogList({ log, onDelete }) {
       )}
       ListHeaderComponent={
         <Column $gap={12}>
+          <UnreadDataNotice />
           <LogDisabledNotice />
           <FilterChips filter={filter} onChange={setFilter} />
           {hasChart && <PainChartCard painReadings={painReadings} now={now} />}

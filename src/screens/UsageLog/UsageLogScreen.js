@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { CarerFrame } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Flex';
+import { UnreadDataNotice } from '../../components/UnreadDataNotice';
 import { useAppState } from '../../context/useAppState';
 import { strings } from '../../i18n/strings';
 import { ClearLogButton } from './ClearLogButton';
@@ -49,6 +50,7 @@ export function UsageLogScreen({ navigation }) {
     >
       {isEmpty ? (
         <>
+          <UnreadDataNotice />
           <LogDisabledNotice />
           <EmptyState
             Icon={History}
