@@ -20,15 +20,10 @@ function createPlayer(audioSource) {
     await Promise.all([waitForEvent('ended'), audio.play()]);
   }
 
-  function unload() {
-    audio.removeAttribute('src');
-    audio.load();
-  }
-
-  // As on a phone, the caller does not wait for the player to be freed.
   function release() {
     audio.pause();
-    setTimeout(unload);
+    audio.removeAttribute('src');
+    audio.load();
   }
 
   return { load, play, release };

@@ -85,6 +85,12 @@ describe('while the stored data is unread', () => {
     expect(screen.getByText(strings.storage.unreadData)).toBeOnTheScreen();
   });
 
+  test('the log does not claim that nothing was spoken', async () => {
+    await renderLogOfUnreadData();
+
+    expect(screen.queryByText(strings.usageLog.ar.emptyTitle)).toBeNull();
+  });
+
   test.each(['report-print', 'report-share'])(
     '%s is disabled',
     async testID => {

@@ -17,6 +17,7 @@ const { ar, en } = strings.usageLog;
 
 export function UsageLogScreen({ navigation }) {
   const log = useAppState(state => state.document.log);
+  const isReadOnly = useAppState(state => state.isReadOnly);
   const isEmpty = log.length === 0;
   const { deletedEntry, deleteEntry, undoDeletion, dismissUndo } =
     useUndoableDeletion();
@@ -52,12 +53,14 @@ export function UsageLogScreen({ navigation }) {
         <>
           <UnreadDataNotice />
           <LogDisabledNotice />
-          <EmptyState
-            Icon={History}
-            title={ar.emptyTitle}
-            titleEn={en.emptyTitle}
-            hint={ar.emptyHint}
-          />
+          {!isReadOnly && (
+            <EmptyState
+              Icon={History}
+              title={ar.emptyTitle}
+              titleEn={en.emptyTitle}
+              hint={ar.emptyHint}
+            />
+          )}
         </>
       ) : (
         <LogList log={log} onDelete={deleteEntry} />
