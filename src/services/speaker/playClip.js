@@ -9,7 +9,7 @@ const MIN_PLAYED_FRACTION = 0.5;
 /** Resolves true if `audioSource` played to its end. Never rejects. */
 export async function playClip({ audioPlayer, audioSource, rate, signal }) {
   const player = audioPlayer.createPlayer(audioSource);
-  // Synchronous, so this player is silent before the next one is created.
+  // Synchronous, so this player is silent before the next one can start.
   signal.addEventListener('abort', player.release);
   try {
     const durationMs = await waitWithTimeout(player.load(), {

@@ -51,11 +51,15 @@ export function createSpeaker({ audioPlayer, deviceSpeech }) {
    * that sounded when `status` is 'completed'.
    */
   async function speak({ text, audioSource, speechRate }) {
-    stop();
-    abortController = new AbortController();
-    const { signal } = abortController;
+    const nextController = new AbortController();
+    const { signal } = nextController;
     const rate = PLAYBACK_RATES[speechRate];
-    const result = await playMessage({ text, audioSource, rate, signal });
+    // The clip loads while the previous message stops. Both engines sound only
+    // after an asynchronous step, so the two messages never overlap.
+    const playback = playMessage({ text, audioSource, rate, signal });
+    stop();
+    abortController = nextController;
+    const result = await playback;
     return signal.aborted ? CANCELLED_RESULT : result;
   }
 

@@ -29,6 +29,26 @@ test('requests the clip before speak returns', () => {
   expect(fake.openPlayerCount).toBe(1);
 });
 
+test('requests the clip before it stops the previous message', () => {
+  speaker.speak(TEXT_MESSAGE);
+  const createPlayer = jest.spyOn(fake.audioPlayer, 'createPlayer');
+  const stopVoice = jest.spyOn(fake.deviceSpeech, 'stop');
+
+  speaker.speak(CLIP_MESSAGE);
+
+  expect(createPlayer.mock.invocationCallOrder[0]).toBeLessThan(
+    stopVoice.mock.invocationCallOrder[0],
+  );
+});
+
+test('releases the previous clip before speak returns', () => {
+  speaker.speak(CLIP_MESSAGE);
+
+  speaker.speak(CLIP_MESSAGE);
+
+  expect(fake.openPlayerCount).toBe(1);
+});
+
 test('plays a bundled message from its clip alone', async () => {
   const result = await speakToEnd(CLIP_MESSAGE);
 
