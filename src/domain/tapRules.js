@@ -8,6 +8,8 @@ const RELEASE_TOLERANCE = 40;
 const BOUNCE_RADIUS = 30;
 // A finger that is back sooner only lost contact in the middle of one press.
 const MIN_RELEASE_GAP_MS = 200;
+// A contact that began this long before another is more likely a palm than a finger.
+const PALM_LEAD_MS = 2000;
 // Longer contact is a resting hand, and lifting it must not speak.
 export const MAX_PRESS_DURATION_MS = 10000;
 
@@ -38,27 +40,53 @@ function isSamePosition({ point }, earlierTap) {
   );
 }
 
+function isSameTarget(tap, earlierTap) {
+  return (
+    tap.targetId === earlierTap.targetId || isSamePosition(tap, earlierTap)
+  );
+}
+
+function isWithinReleaseGap(tap, earlierTap) {
+  return tap.startTime - earlierTap.endTime < MIN_RELEASE_GAP_MS;
+}
+
 function isRepeatedTap(tap, earlierTap) {
   const isWithinInterval =
     tap.startTime - earlierTap.startTime < DEBOUNCE_INTERVAL_MS ||
     tap.endTime - earlierTap.endTime < DEBOUNCE_INTERVAL_MS ||
-    tap.startTime - earlierTap.endTime < MIN_RELEASE_GAP_MS;
-  const isSameTarget =
-    tap.targetId === earlierTap.targetId || isSamePosition(tap, earlierTap);
-  return isWithinInterval && isSameTarget;
+    isWithinReleaseGap(tap, earlierTap);
+  return isWithinInterval && isSameTarget(tap, earlierTap);
+}
+
+function isHeldThroughTap(tap, earlierTap) {
+  return (
+    tap.startTime < earlierTap.endTime &&
+    tap.startTime - earlierTap.startTime < PALM_LEAD_MS
+  );
 }
 
 function isRestingContact(tap, earlierTaps) {
   return (
     tap.endTime - tap.startTime > MAX_PRESS_DURATION_MS ||
-    earlierTaps.some(earlierTap => earlierTap.endTime > tap.startTime)
+    earlierTaps.some(earlierTap => isHeldThroughTap(tap, earlierTap))
   );
 }
 
-/** `earlierTaps` holds accepted taps only, so an ignored tap restarts no interval. */
+/** `earlierTaps` holds accepted taps only, so an ignored quick tap restarts no interval. */
 export function isIntendedTap(tap, earlierTaps) {
   return (
     !isRestingContact(tap, earlierTaps) &&
     !earlierTaps.some(earlierTap => isRepeatedTap(tap, earlierTap))
   );
+}
+
+/** A slow press lasts through each loss of contact, until `ignoredTap` ends. */
+export function extendSlowPress(earlierTap, ignoredTap) {
+  const isResumed =
+    earlierTap.endTime - earlierTap.startTime >= DEBOUNCE_INTERVAL_MS &&
+    isWithinReleaseGap(ignoredTap, earlierTap) &&
+    isSameTarget(ignoredTap, earlierTap);
+  return isResumed
+    ? { ...earlierTap, endTime: ignoredTap.endTime }
+    : earlierTap;
 }

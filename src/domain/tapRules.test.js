@@ -63,6 +63,20 @@ test.each([
 );
 
 test.each([
+  [1999, false],
+  [2000, true],
+])(
+  'a contact that lands %i ms into another and outlasts it is intended: %s',
+  (delayMs, expected) => {
+    expect(
+      isIntendedTap(createTap('yes', 200, delayMs, delayMs + 600), [
+        createTap('no', 0, 0, delayMs + 300),
+      ]),
+    ).toBe(expected);
+  },
+);
+
+test.each([
   [10000, true],
   [10001, false],
 ])('a contact of %i ms is intended: %s', (durationMs, expected) => {

@@ -1,4 +1,8 @@
-import { DEBOUNCE_INTERVAL_MS, isIntendedTap } from '../domain/tapRules';
+import {
+  DEBOUNCE_INTERVAL_MS,
+  extendSlowPress,
+  isIntendedTap,
+} from '../domain/tapRules';
 
 /** Shared by all speaker controls, because a double tap can span two screens. */
 export function createTapFilter() {
@@ -6,6 +10,7 @@ export function createTapFilter() {
 
   function acceptTap(tap) {
     if (!isIntendedTap(tap, recentTaps)) {
+      recentTaps = recentTaps.map(recentTap => extendSlowPress(recentTap, tap));
       return false;
     }
     recentTaps = recentTaps

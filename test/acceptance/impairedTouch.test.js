@@ -155,15 +155,20 @@ describe('slow and drifting presses', () => {
     ]);
   });
 
-  test('a press on a category that briefly loses contact speaks nothing', async () => {
-    const { speaker } = await renderApp();
-    await holdElement(getButton('احتياجاتي'), 1000, SAME_POSITION);
-    await advanceTime(50);
+  test.each([1, 3])(
+    'a press on a category that loses contact %i time(s) speaks nothing',
+    async lossCount => {
+      const { speaker } = await renderApp();
+      await holdElement(getButton('احتياجاتي'), 1000, SAME_POSITION);
 
-    await holdElement(getButton('أريد ماء'), 500, SAME_POSITION);
+      for (let lossIndex = 0; lossIndex < lossCount; lossIndex += 1) {
+        await advanceTime(50);
+        await holdElement(getButton('أريد ماء'), 500, SAME_POSITION);
+      }
 
-    expect(speaker.calls).toEqual([]);
-  });
+      expect(speaker.calls).toEqual([]);
+    },
+  );
 });
 
 test('a tapped tile flashes for 300 ms', async () => {
