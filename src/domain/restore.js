@@ -39,21 +39,21 @@ function mergePhrasesByText(currentPhrases, lostPhrases) {
 }
 
 // A restored backup can hold an earlier version of a lost phrase, under the same id.
-function selectLatestVersion(phrase, lostPhrases) {
-  const lostPhrase = lostPhrases.find(({ id }) => id === phrase.id);
-  const isOutdated =
-    lostPhrase &&
-    Date.parse(lostPhrase.updatedAt) > Date.parse(phrase.updatedAt);
-  return isOutdated ? lostPhrase : phrase;
+function isOutdated(phrase, lostPhrases) {
+  return lostPhrases.some(
+    ({ id, updatedAt }) =>
+      id === phrase.id && Date.parse(updatedAt) > Date.parse(phrase.updatedAt),
+  );
 }
 
 /** Replaces the settings, and keeps phrases that were added after the loss. */
 export function applySnapshot(document, snapshot) {
+  const currentPhrases = document.customPhrases.filter(
+    phrase => !isOutdated(phrase, snapshot.customPhrases),
+  );
   const customPhrases = mergePhrasesByText(
-    document.customPhrases.map(phrase =>
-      selectLatestVersion(phrase, snapshot.customPhrases),
-    ),
-    excludePhrases(snapshot.customPhrases, document.customPhrases),
+    currentPhrases,
+    excludePhrases(snapshot.customPhrases, currentPhrases),
   ).sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   if (
     customPhrases.length > MAX_CUSTOM_PHRASE_COUNT ||

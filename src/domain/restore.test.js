@@ -78,6 +78,15 @@ describe('a lost phrase that a backup brought back', () => {
     ]);
   });
 
+  test('is not duplicated if its later text was typed again', () => {
+    const phrases = restorePhrases(
+      [{ ...earlierPhrase, textAr: 'أريد قهوة' }, createTeaPhrase('retyped')],
+      [laterPhrase],
+    );
+
+    expect(phrases).toMatchObject([{ id: 'retyped', recording: RECORDING }]);
+  });
+
   test('keeps an edit that was made after the loss', () => {
     expect(restorePhrases([laterPhrase], [earlierPhrase])).toEqual([
       laterPhrase,
