@@ -37,7 +37,7 @@ test('shares the content under the given name and type', async () => {
   });
 });
 
-test('gives each share its own address', async () => {
+test('gives each share its own URI', async () => {
   await shareReport();
   await shareReport();
 
