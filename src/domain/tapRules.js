@@ -1,6 +1,6 @@
-// A tap is { targetId, startTime, endTime, point, bounds, changesLayout }.
-// `point` is where it began and `bounds` is its target, in window coordinates;
-// both are null when a screen reader, switch or keyboard made the tap.
+// A tap is { targetId, startTime, endTime, point, releasePoint, bounds, changesLayout }.
+// `point` is where it began and `bounds` is its target, in window coordinates.
+// The points and `bounds` are null when a screen reader, switch or keyboard made the tap.
 
 export const DEBOUNCE_INTERVAL_MS = 400;
 const RELEASE_TOLERANCE = 40;
@@ -26,16 +26,17 @@ export function isReleasedOnTarget(releasePoint, bounds) {
   return isWithinBounds(releasePoint, bounds, RELEASE_TOLERANCE);
 }
 
+function isWithinBounceRadius(point, { x, y }) {
+  return Math.hypot(point.x - x, point.y - y) <= BOUNCE_RADIUS;
+}
+
 function isSamePosition({ point }, earlierTap) {
   if (point === null || earlierTap.point === null) {
     return false;
   }
-  const distance = Math.hypot(
-    point.x - earlierTap.point.x,
-    point.y - earlierTap.point.y,
-  );
   return (
-    distance <= BOUNCE_RADIUS ||
+    isWithinBounceRadius(point, earlierTap.point) ||
+    isWithinBounceRadius(point, earlierTap.releasePoint) ||
     (earlierTap.changesLayout && isWithinBounds(point, earlierTap.bounds, 0))
   );
 }
@@ -80,13 +81,17 @@ export function isIntendedTap(tap, earlierTaps) {
   );
 }
 
-/** A slow press lasts through each loss of contact, until `ignoredTap` ends. */
-export function extendSlowPress(earlierTap, ignoredTap) {
-  const isResumed =
-    earlierTap.endTime - earlierTap.startTime >= DEBOUNCE_INTERVAL_MS &&
-    isWithinReleaseGap(ignoredTap, earlierTap) &&
-    isSameTarget(ignoredTap, earlierTap);
-  return isResumed
-    ? { ...earlierTap, endTime: ignoredTap.endTime }
-    : earlierTap;
+/** Whether `tap` is a slow press or a resting hand, which may lose contact and land again. */
+export function isHeldContact(tap, earlierTaps) {
+  return (
+    tap.endTime - tap.startTime >= DEBOUNCE_INTERVAL_MS ||
+    isRestingContact(tap, earlierTaps)
+  );
+}
+
+/** Whether `tap` is one of `heldContacts` landing again. */
+export function isResumedContact(tap, heldContacts) {
+  return heldContacts.some(
+    contact => isWithinReleaseGap(tap, contact) && isSameTarget(tap, contact),
+  );
 }

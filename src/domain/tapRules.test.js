@@ -7,6 +7,7 @@ function createTap(targetId, x, startTime, endTime = startTime) {
     startTime,
     endTime,
     point: { x, y: 10 },
+    releasePoint: { x, y: 10 },
     bounds,
     changesLayout: false,
   };

@@ -60,17 +60,20 @@ export function useTap({ width, height, disabled, changesLayout, onPress }) {
 
   function endContact({ absoluteX, absoluteY }) {
     const contact = contactRef.current;
+    const releasePoint = { x: absoluteX, y: absoluteY };
     cancelContact();
-    if (
-      contact &&
-      isReleasedOnTarget({ x: absoluteX, y: absoluteY }, contact.bounds)
-    ) {
-      completeTap(contact);
+    if (contact && isReleasedOnTarget(releasePoint, contact.bounds)) {
+      completeTap({ ...contact, releasePoint });
     }
   }
 
   function tapWithoutTouch() {
-    completeTap({ startTime: performance.now(), point: null, bounds: null });
+    completeTap({
+      startTime: performance.now(),
+      point: null,
+      releasePoint: null,
+      bounds: null,
+    });
   }
 
   const gesture = useTouchGesture(targetId, {

@@ -1,21 +1,30 @@
 import {
   DEBOUNCE_INTERVAL_MS,
-  extendSlowPress,
+  isHeldContact,
   isIntendedTap,
+  isResumedContact,
 } from '../domain/tapRules';
+
+function appendRecentTap(taps, tap) {
+  return taps
+    .filter(({ endTime }) => tap.endTime - endTime < DEBOUNCE_INTERVAL_MS)
+    .concat(tap);
+}
 
 /** Shared by all speaker controls, because a double tap can span two screens. */
 export function createTapFilter() {
-  let recentTaps = [];
+  let acceptedTaps = [];
+  let heldContacts = [];
 
   function acceptTap(tap) {
-    if (!isIntendedTap(tap, recentTaps)) {
-      recentTaps = recentTaps.map(recentTap => extendSlowPress(recentTap, tap));
+    const isResumed = isResumedContact(tap, heldContacts);
+    if (isResumed || isHeldContact(tap, acceptedTaps)) {
+      heldContacts = appendRecentTap(heldContacts, tap);
+    }
+    if (isResumed || !isIntendedTap(tap, acceptedTaps)) {
       return false;
     }
-    recentTaps = recentTaps
-      .filter(({ endTime }) => tap.endTime - endTime < DEBOUNCE_INTERVAL_MS)
-      .concat(tap);
+    acceptedTaps = appendRecentTap(acceptedTaps, tap);
     return true;
   }
 

@@ -169,6 +169,64 @@ describe('slow and drifting presses', () => {
       expect(speaker.calls).toEqual([]);
     },
   );
+
+  test('a press on a category that slows after a short first contact speaks nothing', async () => {
+    const { speaker } = await renderApp();
+    await holdElement(getButton('احتياجاتي'), 300, SAME_POSITION);
+
+    for (const durationMs of [1000, 500]) {
+      await advanceTime(50);
+      await holdElement(getButton('أريد ماء'), durationMs, SAME_POSITION);
+    }
+
+    expect(speaker.calls).toEqual([]);
+  });
+
+  test('a press that drifts from Yes onto No and bounces there says only Yes', async () => {
+    const { speaker } = await renderApp();
+    const driftedPosition = { ...SAME_POSITION, x: -35 };
+    await fireTouch(getButton('نعم'), 'down', SAME_POSITION);
+    await advanceTime(1000);
+    await fireTouch(getButton('نعم'), 'up', driftedPosition);
+
+    await advanceTime(50);
+    await pressElement(getButton('لا'), driftedPosition);
+
+    expect(speaker.calls).toMatchObject([
+      { audioSource: 'standard/answer_yes.mp3' },
+    ]);
+  });
+
+  test.each([
+    [199, 0],
+    [200, 1],
+  ])(
+    'a resting hand that lands again %i ms after it lifts speaks %i time(s)',
+    async (gapMs, expectedCount) => {
+      const { speaker } = await renderApp();
+      await holdElement(getButton('لا'), 12000);
+
+      await advanceTime(gapMs);
+      await pressButton('لا');
+
+      expect(speaker.calls).toHaveLength(expectedCount);
+    },
+  );
+
+  test('a briefly resting palm that bounces on No leaves Yes as the answer', async () => {
+    const { speaker } = await renderApp();
+    await fireTouch(getButton('لا'), 'down');
+    await holdElement(getButton('نعم'), 200);
+    await advanceTime(100);
+    await fireTouch(getButton('لا'), 'up');
+
+    await advanceTime(50);
+    await pressButton('لا');
+
+    expect(speaker.calls).toMatchObject([
+      { audioSource: 'standard/answer_yes.mp3' },
+    ]);
+  });
 });
 
 test('a tapped tile flashes for 300 ms', async () => {
