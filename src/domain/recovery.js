@@ -13,6 +13,24 @@ export function excludePhrases(phrases, otherPhrases) {
   return phrases.filter(phrase => !excludedIds.has(phrase.id));
 }
 
+export function isUpdatedLater(phrase, otherPhrase) {
+  return Date.parse(phrase.updatedAt) > Date.parse(otherPhrase.updatedAt);
+}
+
+/**
+ * Returns the rows of `phrases` that have no later version in `lostPhrases`. A
+ * restored backup can hold an earlier version of a lost phrase, under the same id.
+ */
+export function excludeOutdatedPhrases(phrases, lostPhrases) {
+  return phrases.filter(
+    phrase =>
+      !lostPhrases.some(
+        lostPhrase =>
+          lostPhrase.id === phrase.id && isUpdatedLater(lostPhrase, phrase),
+      ),
+  );
+}
+
 function parseSnapshot(text) {
   if (text === null) {
     return null;
@@ -52,11 +70,15 @@ function mergeSnapshots(earlier, later) {
   if (earlier === null || later === null) {
     return earlier ?? later;
   }
+  const laterPhrases = excludeOutdatedPhrases(
+    later.customPhrases,
+    earlier.customPhrases,
+  );
   return {
     settings: earlier.settings,
     customPhrases: [
-      ...excludePhrases(earlier.customPhrases, later.customPhrases),
-      ...later.customPhrases,
+      ...excludePhrases(earlier.customPhrases, laterPhrases),
+      ...laterPhrases,
     ],
   };
 }

@@ -2,7 +2,11 @@ import { BackupError } from './backupFormat';
 import { MAX_CUSTOM_PHRASE_COUNT, MAX_MEDIA_BYTES } from './limits';
 import { countMediaBytes } from './phraseMedia';
 import { getPhraseTextKey } from './phraseText';
-import { excludePhrases } from './recovery';
+import {
+  excludeOutdatedPhrases,
+  excludePhrases,
+  isUpdatedLater,
+} from './recovery';
 
 /** Replaces everything; the current log stays if the backup has none. */
 export function applyBackup(document, backupDocument) {
@@ -11,9 +15,20 @@ export function applyBackup(document, backupDocument) {
 }
 
 // A file outranks a pictogram, because the file that is not kept is deleted.
-function selectMedia(currentMedia, lostMedia) {
-  const fileMedia = [currentMedia, lostMedia].find(media => media?.fileName);
-  return fileMedia ?? currentMedia ?? lostMedia;
+function selectMedia(laterMedia, earlierMedia) {
+  const fileMedia = [laterMedia, earlierMedia].find(media => media?.fileName);
+  return fileMedia ?? laterMedia ?? earlierMedia;
+}
+
+function mergeMedia(phrase, lostPhrase) {
+  const [later, earlier] = isUpdatedLater(lostPhrase, phrase)
+    ? [lostPhrase, phrase]
+    : [phrase, lostPhrase];
+  return {
+    ...phrase,
+    picture: selectMedia(later.picture, earlier.picture),
+    recording: selectMedia(later.recording, earlier.recording),
+  };
 }
 
 /** A lost phrase whose text is already listed contributes only its media. */
@@ -27,29 +42,17 @@ function mergePhrasesByText(currentPhrases, lostPhrases) {
       phrases.push(lostPhrase);
       textKeys.push(textKey);
     } else {
-      const phrase = phrases[index];
-      phrases[index] = {
-        ...phrase,
-        picture: selectMedia(phrase.picture, lostPhrase.picture),
-        recording: selectMedia(phrase.recording, lostPhrase.recording),
-      };
+      phrases[index] = mergeMedia(phrases[index], lostPhrase);
     }
   }
   return phrases;
 }
 
-// A restored backup can hold an earlier version of a lost phrase, under the same id.
-function isOutdated(phrase, lostPhrases) {
-  return lostPhrases.some(
-    ({ id, updatedAt }) =>
-      id === phrase.id && Date.parse(updatedAt) > Date.parse(phrase.updatedAt),
-  );
-}
-
 /** Replaces the settings, and keeps phrases that were added after the loss. */
 export function applySnapshot(document, snapshot) {
-  const currentPhrases = document.customPhrases.filter(
-    phrase => !isOutdated(phrase, snapshot.customPhrases),
+  const currentPhrases = excludeOutdatedPhrases(
+    document.customPhrases,
+    snapshot.customPhrases,
   );
   const customPhrases = mergePhrasesByText(
     currentPhrases,

@@ -87,6 +87,17 @@ describe('a lost phrase that a backup brought back', () => {
     expect(phrases).toMatchObject([{ id: 'retyped', recording: RECORDING }]);
   });
 
+  test('gets the recording of a later phrase with the same text', () => {
+    const recording = { ...RECORDING, fileName: 'voice0000.m4a' };
+
+    const phrases = restorePhrases(
+      [{ ...earlierPhrase, id: 'deleted', recording }],
+      [laterPhrase],
+    );
+
+    expect(phrases).toMatchObject([{ recording: RECORDING }]);
+  });
+
   test('keeps an edit that was made after the loss', () => {
     expect(restorePhrases([laterPhrase], [earlierPhrase])).toEqual([
       laterPhrase,

@@ -48,6 +48,17 @@ describe('after a reset', () => {
     ]);
   });
 
+  test('keeps the later version of a phrase through a second reset', async () => {
+    const [phrase] = fullFixture.customPhrases;
+    const earlierPhrase = { ...phrase, updatedAt: '2026-01-01T10:00:00.000Z' };
+    await saveSections(services, { customPhrases: [earlierPhrase] });
+    services = await relaunchWithStoredText(services, '{');
+
+    const { document } = await restoreAndRelaunch();
+
+    expect(document.customPhrases).toContainEqual(phrase);
+  });
+
   test('ends the offer once the data is restored', async () => {
     const { recoverableSnapshot } = await restoreAndRelaunch();
 
