@@ -1,3 +1,4 @@
+import { BackupError } from './backupError';
 import { BYTES_PER_MEGABYTE, MAX_MEDIA_BYTES } from './limits';
 
 // A backup is a header, the document as JSON, each media file in phrase order,
@@ -19,18 +20,6 @@ export const CHECKSUM_BYTES = 4;
 const MAX_DOCUMENT_BYTES = 1.5 * BYTES_PER_MEGABYTE;
 export const MAX_BACKUP_BYTES =
   HEADER_BYTES + MAX_DOCUMENT_BYTES + MAX_MEDIA_BYTES + CHECKSUM_BYTES;
-
-/** A failure whose `code` selects the message that the carer sees. */
-export class BackupError extends Error {
-  constructor(code, message = `Backup operation failed with code "${code}".`) {
-    super(message);
-    this.code = code;
-  }
-}
-
-export function getErrorCode(error, defaultCode) {
-  return error instanceof BackupError ? error.code : defaultCode;
-}
 
 function assertWithinLimits({ documentByteCount, mediaByteCount }) {
   if (

@@ -1,8 +1,4 @@
-import {
-  countCharacters,
-  MAX_CUSTOM_PHRASE_COUNT,
-  MAX_TEXT_LENGTH,
-} from './limits';
+import { isTextTooLong, MAX_CUSTOM_PHRASE_COUNT } from './limits';
 import { BUNDLED_PHRASES, getCustomPhraseKey } from './phraseCatalog';
 import {
   isBlankPhraseText,
@@ -42,7 +38,7 @@ export function validateDraftText(draft, customPhrases) {
   if (isBlankPhraseText(text)) {
     return 'text_blank';
   }
-  if (countCharacters(text) > MAX_TEXT_LENGTH) {
+  if (isTextTooLong(text)) {
     return 'text_too_long';
   }
   const isDuplicate = customPhrases.some(

@@ -1,3 +1,4 @@
+import { MAX_PAIN_LEVEL, MIN_PAIN_LEVEL } from './limits';
 import { PAIN_RANGE_DURATIONS_MS, summarizePainReadings } from './painReadings';
 
 export const MARKER_RADIUS = 11;
@@ -5,8 +6,6 @@ export const RING_RADIUS = 13;
 export const DOT_DIAMETER = 6;
 export const TIME_LABEL_WIDTH = 40;
 
-const MIN_LEVEL = 1;
-const MAX_LEVEL = 10;
 const AXIS_LEVELS = [1, 4, 7, 10];
 const LEVEL_LABEL_WIDTH = 20;
 const VERTICAL_INSET = RING_RADIUS + 1;
@@ -88,11 +87,12 @@ export function computePainChartGeometry({
   const gridWidth = width - LEVEL_LABEL_WIDTH;
   const nowX = TIME_LABEL_WIDTH / 2;
   const plotWidth = gridWidth - MARKER_RADIUS - nowX;
-  const levelHeight = (height - 2 * VERTICAL_INSET) / (MAX_LEVEL - MIN_LEVEL);
+  const levelHeight =
+    (height - 2 * VERTICAL_INSET) / (MAX_PAIN_LEVEL - MIN_PAIN_LEVEL);
   const getX = time =>
     Math.round(nowX + (plotWidth * (now - time)) / durationMs);
   const getY = level =>
-    Math.round(VERTICAL_INSET + (MAX_LEVEL - level) * levelHeight);
+    Math.round(VERTICAL_INSET + (MAX_PAIN_LEVEL - level) * levelHeight);
 
   const points = readings.map(({ time, level }) => ({
     x: getX(time),

@@ -1,4 +1,4 @@
-import { BackupError } from './backupFormat';
+import { BackupError } from './backupError';
 import { MAX_CUSTOM_PHRASE_COUNT, MAX_MEDIA_BYTES } from './limits';
 import { countMediaBytes } from './phraseMedia';
 import { getPhraseTextKey } from './phraseText';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countCharacters, MAX_TEXT_LENGTH } from './limits';
+import { isTextTooLong, MAX_PAIN_LEVEL, MIN_PAIN_LEVEL } from './limits';
 import { CUSTOM_PHRASE_CATEGORIES } from './phraseCatalog';
 
 const ISO_TIMESTAMP_PREFIX = /^\d{4}-\d\d-\d\dT/;
@@ -16,13 +16,16 @@ const timestamp = createStringSchema(
   text => ISO_TIMESTAMP_PREFIX.test(text) && !Number.isNaN(Date.parse(text)),
 );
 const phraseText = createStringSchema(
-  text =>
-    text.trim() !== '' &&
-    (text.length <= MAX_TEXT_LENGTH ||
-      countCharacters(text) <= MAX_TEXT_LENGTH),
+  text => text.trim() !== '' && !isTextTooLong(text),
 );
 const fileName = createStringSchema(text => MEDIA_FILE_NAME_PATTERN.test(text));
 const count = v.custom(input => Number.isSafeInteger(input) && input >= 0);
+const painLevel = v.custom(
+  input =>
+    Number.isInteger(input) &&
+    input >= MIN_PAIN_LEVEL &&
+    input <= MAX_PAIN_LEVEL,
+);
 
 const picture = v.variant('type', [
   v.object({ type: v.literal('photo'), fileName, byteCount: count }),
@@ -58,7 +61,7 @@ export const logEntrySchema = v.pipe(
     source: v.picklist(['phrase', 'custom', 'pain', 'spell', 'yesno']),
     text: nonEmptyString,
     phraseKey: v.nullish(nonEmptyString, null),
-    painLevel: v.nullish(v.picklist([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]), null),
+    painLevel: v.nullish(painLevel, null),
   }),
   v.check(entry => entry.source !== 'pain' || entry.painLevel !== null),
 );

@@ -8,13 +8,13 @@ export function useAppLifecycle() {
     useServices();
 
   useEffect(() => {
-    speaker.prepare();
+    speaker.prepareAudio();
     documentStore.load().then(phraseLibrary.deleteOrphanMedia);
     temporaryFiles.deleteAll();
 
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        speaker.prepare();
+        speaker.prepareAudio();
       } else {
         // The system would resume an open player when a phone call ends.
         speaker.stop();

@@ -174,7 +174,7 @@ describe('measureDuration', () => {
 
 describe('audio session', () => {
   test('selects the category that ignores the silent switch', () => {
-    speaker.prepare();
+    speaker.prepareAudio();
 
     expect(sound.session).toEqual({
       category: 'Playback',

@@ -83,7 +83,7 @@ describe('voice selection', () => {
 describe('voice query', () => {
   test('fails when the query rejects', async () => {
     speech.library.getAvailableVoicesAsync.mockRejectedValue(new Error());
-    speaker.prepare();
+    speaker.prepareAudio();
 
     const request = await submitText('قهوة');
 

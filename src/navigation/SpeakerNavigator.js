@@ -29,7 +29,7 @@ function useSystemBack() {
 /** The one route of the native stack that holds every speaker screen. */
 export function SpeakerNavigator({ navigation }) {
   const { captionStore, routeStore } = useServices();
-  const isLocked = useSetting('yesNoOnly');
+  const isYesNoOnly = useSetting('yesNoOnly');
   useSystemBack();
   useSectionChange(sectionId => {
     // Urgent opens with the help call, whose caption must stay.
@@ -38,14 +38,20 @@ export function SpeakerNavigator({ navigation }) {
     }
   });
   // Home follows the end of the Yes/No mode, and a retry after a crash.
-  useEffect(() => routeStore.reset, [routeStore, isLocked]);
+  useEffect(() => {
+    return () => routeStore.reset();
+  }, [routeStore, isYesNoOnly]);
 
   return (
     <SpeakerFrame
-      isLocked={isLocked}
+      isYesNoOnly={isYesNoOnly}
       onOpenSettings={() => navigation.navigate('Settings')}
     >
-      {isLocked ? <YesNoScreen /> : <SectionLayers Content={SectionScreen} />}
+      {isYesNoOnly ? (
+        <YesNoScreen />
+      ) : (
+        <SectionLayers Content={SectionScreen} />
+      )}
     </SpeakerFrame>
   );
 }

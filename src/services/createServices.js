@@ -31,7 +31,7 @@ export function createServices(adapters) {
   const touchEvents = createTouchEvents();
   const speaker = createSpeaker({ audioPlayer, deviceSpeech });
   const documentStore = createDocumentStore({ storage, files });
-  const temporaryFiles = createTemporaryFiles({ files });
+  const temporaryFiles = createTemporaryFiles({ files, sharing });
   const appActions = createAppActions({ documentStore, temporaryFiles });
   const phraseLibrary = createPhraseLibrary({
     documentStore,
@@ -45,7 +45,6 @@ export function createServices(adapters) {
     files,
     phraseLibrary,
     pickers,
-    sharing,
     temporaryFiles,
   });
   const dataMaintenance = createDataMaintenance({
@@ -58,7 +57,6 @@ export function createServices(adapters) {
   const report = createReport({
     documentStore,
     printing,
-    sharing,
     temporaryFiles,
   });
 

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../domain/backupFormat';
+import { getErrorCode } from '../domain/backupError';
 import { applySnapshot } from '../domain/restore';
 import { restoreDocument } from './document/restoreDocument';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { countCharacters, MAX_TEXT_LENGTH } from '../domain/limits';
+import { isTextTooLong } from '../domain/limits';
 import { applySuggestion } from '../domain/wordPrediction/wordPredictor';
 
 const MAX_UNDO_COUNT = 5;
@@ -15,7 +15,7 @@ export function createSpellingStore() {
   function editText(edit) {
     const text = edit(store.getState().text);
     store.setState(
-      countCharacters(text) > MAX_TEXT_LENGTH
+      isTextTooLong(text)
         ? { isLimitReached: true }
         : { text, isLimitReached: false },
     );

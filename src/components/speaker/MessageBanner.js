@@ -71,13 +71,13 @@ function getTestId(noticeCode) {
   return noticeCode === 'low_volume' ? 'volume-warning' : 'speech-error-banner';
 }
 
-function Banner({ message, noticeCode, isLocked }) {
+function Banner({ message, noticeCode, isYesNoOnly }) {
   const frame = useFrameLayout();
   const { targetVariants } = useTheme();
   const { captionStore } = useServices();
   const notice = strings.speaker.speechNotices[noticeCode];
   const { fontSize, height } = computeBannerLayout(frame, message, notice);
-  const isOverAnswers = useIsSectionVisible('yesno') || isLocked;
+  const isOverAnswers = useIsSectionVisible('yesno') || isYesNoOnly;
   const top = computeBannerTop(frame, height, isOverAnswers);
 
   useEffect(() => {
@@ -124,7 +124,7 @@ function Banner({ message, noticeCode, isLocked }) {
  * tile or caption. After a failure it stays until a tap, another message or
  * another screen; otherwise it also leaves by itself, because it covers tiles.
  */
-export function MessageBanner({ isLocked }) {
+export function MessageBanner({ isYesNoOnly }) {
   const captionLayout = useCaptionLayout();
   const { captionStore } = useServices();
   const caption = useCaption();
@@ -148,6 +148,10 @@ export function MessageBanner({ isLocked }) {
   }, [caption, isTemporary, captionStore]);
 
   return isVisible ? (
-    <Banner message={message} noticeCode={noticeCode} isLocked={isLocked} />
+    <Banner
+      message={message}
+      noticeCode={noticeCode}
+      isYesNoOnly={isYesNoOnly}
+    />
   ) : null;
 }

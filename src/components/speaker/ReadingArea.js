@@ -101,7 +101,7 @@ function ReadingContent() {
 }
 
 /** The space between header and content. In one-handed mode it fills the top third with something to read. */
-export function ReadingArea({ isLocked }) {
+export function ReadingArea({ isYesNoOnly }) {
   const { isOneHanded, readingHeight, margins } = useFrameLayout();
   return (
     <Area
@@ -111,7 +111,7 @@ export function ReadingArea({ isLocked }) {
         marginEnd: margins.end,
       }}
     >
-      {isOneHanded && !isLocked && <ReadingContent />}
+      {isOneHanded && !isYesNoOnly && <ReadingContent />}
     </Area>
   );
 }

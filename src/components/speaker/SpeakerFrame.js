@@ -24,18 +24,21 @@ function SectionToolbar() {
   );
 }
 
-/** Stays mounted around every speaker screen. With `isLocked` it shows only the gear. */
-export function SpeakerFrame({ isLocked, onOpenSettings, children }) {
+/** Stays mounted around every speaker screen. With `isYesNoOnly` it shows only the gear. */
+export function SpeakerFrame({ isYesNoOnly, onOpenSettings, children }) {
   const { contentStart } = useFrameLayout();
   useKeepAwake(useIsFocused());
 
   return (
     <Screen>
-      <SpeakerHeader isLocked={isLocked} onOpenSettings={onOpenSettings} />
-      <ReadingArea isLocked={isLocked} />
+      <SpeakerHeader
+        isYesNoOnly={isYesNoOnly}
+        onOpenSettings={onOpenSettings}
+      />
+      <ReadingArea isYesNoOnly={isYesNoOnly} />
       <Fill style={{ marginStart: contentStart }}>{children}</Fill>
-      {!isLocked && <SectionToolbar />}
-      <MessageBanner isLocked={isLocked} />
+      {!isYesNoOnly && <SectionToolbar />}
+      <MessageBanner isYesNoOnly={isYesNoOnly} />
     </Screen>
   );
 }

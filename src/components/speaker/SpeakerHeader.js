@@ -65,8 +65,8 @@ function HeaderTitle({ sectionId }) {
   );
 }
 
-/** Shows the title of the section, or the caption. With `isLocked` it is the gear alone. */
-export function SpeakerHeader({ isLocked, onOpenSettings }) {
+/** Shows the title of the section, or the caption. With `isYesNoOnly` it is the gear alone. */
+export function SpeakerHeader({ isYesNoOnly, onOpenSettings }) {
   const frame = useFrameLayout();
   const { colors } = useTheme();
   const { message } = useCaption();
@@ -87,9 +87,9 @@ export function SpeakerHeader({ isLocked, onOpenSettings }) {
   };
 
   return (
-    <Bar style={[frameStyle, !isLocked && surfaceStyle]}>
+    <Bar style={[frameStyle, !isYesNoOnly && surfaceStyle]}>
       <TextArea>
-        {!isLocked && (
+        {!isYesNoOnly && (
           <>
             <Layer isVisible={!hasCaption}>
               <SectionLayers Content={HeaderTitle} />

@@ -19,7 +19,9 @@ export function useBackupTask() {
     controllerRef.current?.abort();
   }
 
-  useEffect(() => cancelTask, []);
+  useEffect(() => {
+    return () => cancelTask();
+  }, []);
 
   /** `operation(task)` resolves the next state. */
   function startTask(stage, operation) {

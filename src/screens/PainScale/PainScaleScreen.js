@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import { computePainGrid } from '../../domain/layout/keyLayout';
+import { MAX_PAIN_LEVEL } from '../../domain/limits';
 import { PAIN_MESSAGES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useSectionChange } from '../../hooks/useSectionChange';
@@ -10,8 +11,6 @@ import { strings } from '../../i18n/strings';
 import { PainBar } from './PainBar';
 import { PainDisplay } from './PainDisplay';
 import { PainPagerIcon } from './PainPagerIcon';
-
-const MAX_LEVEL = PAIN_MESSAGES.length;
 
 export function PainScaleScreen() {
   const grid = computePainGrid(useFrameLayout());
@@ -37,8 +36,8 @@ export function PainScaleScreen() {
     );
     return direction === 'next'
       ? {
-          text: formatRange(levels[0], MAX_LEVEL),
-          picture: <PainPagerIcon level={MAX_LEVEL} />,
+          text: formatRange(levels[0], MAX_PAIN_LEVEL),
+          picture: <PainPagerIcon level={MAX_PAIN_LEVEL} />,
         }
       : {
           text: formatRange(1, levels.at(-1)),

@@ -3,7 +3,7 @@ import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { InlineNotice } from '../../components/InlineNotice';
 import { SectionLabel } from '../../components/SectionLabel';
-import { countCharacters, MAX_TEXT_LENGTH } from '../../domain/limits';
+import { countCharacters, isTextTooLong } from '../../domain/limits';
 import { normalizePhraseText } from '../../domain/phraseText';
 import { strings } from '../../i18n/strings';
 
@@ -23,7 +23,7 @@ const Input = styled(AppTextInput)`
 
 /** There is no maxLength, because it would truncate pasted text silently. */
 export function TextField({ inputRef, value, errorCode, onChangeText }) {
-  const characterCount = countCharacters(normalizePhraseText(value));
+  const text = normalizePhraseText(value);
 
   return (
     <>
@@ -31,11 +31,9 @@ export function TextField({ inputRef, value, errorCode, onChangeText }) {
         <SectionLabel>{labels.label}</SectionLabel>
         <AppText
           variant="caption"
-          color={
-            characterCount > MAX_TEXT_LENGTH ? 'error' : 'onSurfaceVariant'
-          }
+          color={isTextTooLong(text) ? 'error' : 'onSurfaceVariant'}
         >
-          {labels.formatCounter(characterCount)}
+          {labels.formatCounter(countCharacters(text))}
         </AppText>
       </LabelRow>
       <Input

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { countCharacters, MAX_TEXT_LENGTH } from '../../domain/limits';
+import { isTextTooLong } from '../../domain/limits';
 import {
   isBlankPhraseText,
   normalizePhraseText,
@@ -12,10 +12,11 @@ export function useDraftPreview({ textAr, recording }) {
   const { isPlaying, notice, startPreview, resetPreview } = useMessagePreview();
 
   // A replaced recording, or a closed editor, must not keep playing.
-  useEffect(() => resetPreview, [resetPreview, recording]);
+  useEffect(() => {
+    return () => resetPreview();
+  }, [resetPreview, recording]);
 
-  const isTextValid =
-    !isBlankPhraseText(text) && countCharacters(text) <= MAX_TEXT_LENGTH;
+  const isTextValid = !isBlankPhraseText(text) && !isTextTooLong(text);
 
   return {
     canPlay: isTextValid || recording !== null,

@@ -1,4 +1,4 @@
-import { getErrorCode } from '../../domain/backupFormat';
+import { getErrorCode } from '../../domain/backupError';
 import { applyBackup } from '../../domain/restore';
 import { clearLog } from '../../domain/usageLog';
 import { restoreDocument } from '../document/restoreDocument';
@@ -21,17 +21,8 @@ export function createBackup({
   files,
   phraseLibrary,
   pickers,
-  sharing,
   temporaryFiles,
 }) {
-  async function shareAndDeleteFile(uri, fileName) {
-    try {
-      await sharing.shareFile({ uri, fileName, mimeType: BACKUP_MIME_TYPE });
-    } finally {
-      await temporaryFiles.deleteFile(uri);
-    }
-  }
-
   /** Resolves a result code. */
   async function exportBackup({ includesLog, ...task }) {
     const { document } = documentStore.getState();
@@ -42,7 +33,11 @@ export function createBackup({
         task,
       );
       task.onProgress({ stage: 'sharing', fraction: 1 });
-      await shareAndDeleteFile(uri, fileName);
+      await temporaryFiles.shareAndDeleteFile({
+        uri,
+        fileName,
+        mimeType: BACKUP_MIME_TYPE,
+      });
       return hasMissingMedia ? 'exported_with_missing_media' : 'exported';
     } catch (error) {
       return getFailureCode(error, 'export_failed', task);

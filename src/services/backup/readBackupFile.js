@@ -1,5 +1,5 @@
+import { BackupError } from '../../domain/backupError';
 import {
-  BackupError,
   CHECKSUM_BYTES,
   HEADER_BYTES,
   parseChecksum,

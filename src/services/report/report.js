@@ -8,12 +8,7 @@ const PDF_FILE_NAME = 'nabra-handover-report.pdf';
  * `printPage` and `sharePdf` never reject. They resolve 'completed', 'failed'
  * or, where the platform reports it, 'cancelled'.
  */
-export function createReport({
-  documentStore,
-  printing,
-  sharing,
-  temporaryFiles,
-}) {
+export function createReport({ documentStore, printing, temporaryFiles }) {
   async function createHtml() {
     const [regular, bold] = await Promise.all([
       printing.readFontBase64(`${fonts.regular}.ttf`),
@@ -35,22 +30,14 @@ export function createReport({
     }
   }
 
-  async function shareAndDeletePdf(uri) {
+  async function sharePdf() {
     try {
-      await sharing.shareFile({
+      const uri = await printing.createPdf(await createHtml());
+      await temporaryFiles.shareAndDeleteFile({
         uri,
         fileName: PDF_FILE_NAME,
         mimeType: 'application/pdf',
       });
-    } finally {
-      // The receiving app reads the sharing adapter's own copy, not `uri`.
-      await temporaryFiles.deleteFile(uri);
-    }
-  }
-
-  async function sharePdf() {
-    try {
-      await shareAndDeletePdf(await printing.createPdf(await createHtml()));
       return 'completed';
     } catch {
       return 'failed';

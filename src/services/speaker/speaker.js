@@ -13,7 +13,7 @@ const CANCELLED_RESULT = { status: 'cancelled', errorCode: null };
 export function createSpeaker({ audioPlayer, deviceSpeech }) {
   let abortController = null;
 
-  function prepare() {
+  function prepareAudio() {
     audioPlayer.configureSession();
     // Starts the speech engine ahead of the first tap, which reports failures.
     deviceSpeech.listOfflineVoices().catch(() => {});
@@ -88,7 +88,7 @@ export function createSpeaker({ audioPlayer, deviceSpeech }) {
   }
 
   return {
-    prepare,
+    prepareAudio,
     speak,
     stop,
     getVolumeState,
