@@ -68,7 +68,7 @@ test('says what a backup holds when there are no custom phrases', async () => {
   expect(screen.getByText(labels.emptyHint)).toBeOnTheScreen();
 });
 
-test('shares one dated file and says that it is ready', async () => {
+test('shares one dated file', async () => {
   const { sharing } = await openBackupScreen();
 
   await pressTestId('backup-export');
@@ -76,6 +76,13 @@ test('shares one dated file and says that it is ready', async () => {
   expect(sharing.sharedFiles).toMatchObject([
     { fileName: 'nabra-backup-2027-01-09.nabra' },
   ]);
+});
+
+test('says that the backup is ready', async () => {
+  await openBackupScreen();
+
+  await pressTestId('backup-export');
+
   expect(screen.getByText(labels.results.exported)).toBeOnTheScreen();
 });
 
@@ -181,12 +188,17 @@ test('names the cause when it refuses a file', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(labels.results.truncated);
 });
 
-test('shows progress and starts nothing else during long work', async () => {
+test('shows progress during long work', async () => {
   await pickSlowFile(await openBackupScreen());
 
   expect(
     screen.getByRole('progressbar', { name: labels.stages.verifying }),
   ).toBeOnTheScreen();
+});
+
+test('disables export during long work', async () => {
+  await pickSlowFile(await openBackupScreen());
+
   expect(screen.getByTestId('backup-export')).toBeDisabled();
 });
 

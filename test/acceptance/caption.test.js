@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { MESSAGE_WRITE_DELAY_MS } from '../../src/services/appActions';
 import { createCustomPhrase } from '../fixtures/documents';
 import {
   advanceTime,
@@ -60,6 +61,7 @@ test('a repeat is not logged again', async () => {
   const { storage } = await requestWater();
 
   await pressButton(REPEAT_LABEL);
+  await advanceTime(MESSAGE_WRITE_DELAY_MS);
 
   expect(storage.getStoredDocument().log).toHaveLength(1);
 });

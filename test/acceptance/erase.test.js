@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { strings } from '../../src/i18n/strings';
 import fullFixture from '../fixtures/documentV1Full.json';
 import {
-  advanceTime,
   openSettings,
   pressButton,
   pressTestId,
+  pressTestIds,
 } from '../support/interactions';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -49,10 +49,7 @@ test('keeps everything when the carer cancels', async () => {
 
 test('empties the spelling strip', async () => {
   await renderApp();
-  for (const testID of ['home-spell', 'letter-ب', 'toolbar-back']) {
-    await pressTestId(testID);
-    await advanceTime(500);
-  }
+  await pressTestIds(['home-spell', 'letter-ب', 'toolbar-back']);
 
   await answerEraseDialog('dialog-confirm');
   await pressButton(strings.common.back);

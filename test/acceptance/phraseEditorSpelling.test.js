@@ -6,14 +6,12 @@ import {
   pressButton,
   pressElement,
   pressTestId,
+  pressTestIds,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function openEditorFromBoard() {
-  for (const testID of ['home-spell', 'letter-أ', 'letter-خ']) {
-    await pressTestId(testID);
-    await advanceTime(500);
-  }
+  await pressTestIds(['home-spell', 'letter-أ', 'letter-خ']);
   await pressTestId('spell-save');
 }
 

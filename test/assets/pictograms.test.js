@@ -10,7 +10,7 @@ import {
 
 const PNG_DIRECTORY = path.join(__dirname, '../../src/assets/pictograms');
 const MAX_TOTAL_BYTES = 1300000;
-const HOME_TILES = [
+const SECTION_IDS = [
   ...PHRASE_CATEGORIES,
   'mine',
   'pain',
@@ -23,7 +23,7 @@ const HOME_TILES = [
 const referencedIcons = [
   ...BUNDLED_PHRASES.map(phrase => phrase.picture.icon),
   ...extraPictograms.map(pictogram => pictogram.icon),
-  ...HOME_TILES.map(tile => `category_${tile}`),
+  ...SECTION_IDS.map(sectionId => `category_${sectionId}`),
   'custom_default',
 ];
 

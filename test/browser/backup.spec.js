@@ -2,7 +2,12 @@ import { expect } from '@playwright/test';
 import { readFile } from 'fs/promises';
 
 import { strings } from '../../src/i18n/strings';
-import { openApp, openSettings, readStoredDocument } from './support/app';
+import {
+  createTouchDispatcher,
+  openApp,
+  openSettings,
+  readStoredDocument,
+} from './support/app';
 import { test } from './support/test';
 
 const BACKUP_PATH = 'test/fixtures/backupV1.nabra';
@@ -94,9 +99,7 @@ test('dismisses the notice with a touch that drifts 30 dp', async ({
   // A trial tap waits for the slide to end.
   await closeButton.tap({ trial: true });
   const { x, y } = await closeButton.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const dispatchTouch = await createTouchDispatcher(page);
 
   await dispatchTouch('touchStart', { x: x + 50, y: y + 10 });
   await dispatchTouch('touchMove', { x: x + 50, y: y - 20 });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { findCenter, openApp, tapControls } from './support/app';
+import { findCenter, findVisible, openApp, tapControls } from './support/app';
 import { test } from './support/test';
 
 for (const viewport of [
@@ -19,6 +19,7 @@ for (const viewport of [
       ...Array(3).fill('phrase-bn_water'),
       'toolbar-back',
     );
+    await findVisible(page, 'most-used-bn_water').waitFor();
 
     expect(await findCenter(page, 'home-basic_needs')).toEqual(initialCenter);
   });

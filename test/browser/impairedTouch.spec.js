@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import {
+  createTouchDispatcher,
   findCenter,
   findVisible,
   openApp,
@@ -7,12 +8,6 @@ import {
   tapControls,
 } from './support/app';
 import { test } from './support/test';
-
-async function createTouchDispatcher(page) {
-  const session = await page.context().newCDPSession(page);
-  return (type, ...touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-}
 
 async function readLoggedTexts(page) {
   await page.waitForTimeout(500);

@@ -1,5 +1,10 @@
 import { expect } from '@playwright/test';
-import { openApp, openSettings, tapControls } from './support/app';
+import {
+  createTouchDispatcher,
+  openApp,
+  openSettings,
+  tapControls,
+} from './support/app';
 import { test } from './support/test';
 
 const MOVE_COUNT = 20;
@@ -9,26 +14,18 @@ test.beforeEach(async ({ page }) => {
   await openSettings(page);
 });
 
-/** Drags a finger from the centre of the slider; Playwright itself only taps. */
+/** Drags a finger from the centre of the slider. */
 async function dragFromSlider(page, { deltaX = 0, deltaY = 0 }) {
   const { x, y, width, height } = await page.getByRole('slider').boundingBox();
-  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = await createTouchDispatcher(page);
   for (let index = 0; index <= MOVE_COUNT; index += 1) {
     const fraction = index / MOVE_COUNT;
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        {
-          x: x + width / 2 + deltaX * fraction,
-          y: y + height / 2 + deltaY * fraction,
-        },
-      ],
+    await dispatchTouch(index === 0 ? 'touchStart' : 'touchMove', {
+      x: x + width / 2 + deltaX * fraction,
+      y: y + height / 2 + deltaY * fraction,
     });
   }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  await dispatchTouch('touchEnd');
 }
 
 test('a tap on the left end of the font slider selects step 5', async ({

@@ -79,10 +79,9 @@ test.describe('check 4: pain level 8', () => {
     await tapControls(page, 'home-pain');
   });
 
-  test('fills the screen for 5 s', async ({ page }) => {
+  test('fills the screen', async ({ page }) => {
     const display = page.getByTestId('pain-display');
 
-    const tapTime = Date.now();
     await page.getByTestId('pain-8').tap();
 
     await expect(display.getByText('8', { exact: true })).toBeVisible();
@@ -91,7 +90,16 @@ test.describe('check 4: pain level 8', () => {
       y: 0,
       ...page.viewportSize(),
     });
+  });
+
+  test('shows for 5 s', async ({ page }) => {
+    const display = page.getByTestId('pain-display');
+    const tapTime = Date.now();
+    await page.getByTestId('pain-8').tap();
+
+    await display.waitFor();
     await expect(display).toBeHidden();
+
     expect(Date.now() - tapTime).toBeGreaterThanOrEqual(5000);
   });
 

@@ -18,7 +18,7 @@ export function createFakeSoundModule() {
     },
   };
 
-  function createPlayer(uri, key, onLoad) {
+  function createPlayer(uri, onLoad) {
     const player = {
       uri,
       speed: 1,
@@ -51,7 +51,7 @@ export function createFakeSoundModule() {
 
   fake.nativeModule = {
     prepare(uri, key, options, onLoad) {
-      const player = createPlayer(uri, key, onLoad);
+      const player = createPlayer(uri, onLoad);
       playerPool.set(key, player);
       fake.players.push(player);
     },

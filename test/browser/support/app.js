@@ -55,6 +55,13 @@ export async function holdControl(page, testId, durationMs) {
   await page.mouse.up();
 }
 
+/** Playwright itself only taps. */
+export async function createTouchDispatcher(page) {
+  const session = await page.context().newCDPSession(page);
+  return (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+}
+
 export async function pressBack(page) {
   await page.getByRole('button', { name: 'رجوع' }).tap();
 }

@@ -5,7 +5,12 @@ import { findLayoutFaults } from './findLayoutFaults';
 export const REMAINING_PAGES = null;
 
 // Runs inside the page: a round trip for each of 4,000 taps would take minutes.
-async function runSteps({ steps, auditOptions, findFaults }) {
+async function runSteps({
+  steps,
+  remainingPagesStep,
+  auditOptions,
+  findFaults,
+}) {
   const faults = new Set();
   const reachedTestIds = new Set();
   let controls;
@@ -45,7 +50,7 @@ async function runSteps({ steps, auditOptions, findFaults }) {
     while (!controls.has(testId) && controls.has('page-next')) {
       await tapControl('page-next');
     }
-    if (testId !== null) {
+    if (testId !== remainingPagesStep) {
       await tapControl(testId);
     }
   }
@@ -58,5 +63,10 @@ export async function auditSteps(page, steps, auditOptions) {
   await page.addStyleTag({ content: 'html { opacity: 0 }' });
   await page.evaluate(installDebounceSkip);
   const findFaults = await page.evaluateHandle(`(${findLayoutFaults})`);
-  return page.evaluate(runSteps, { steps, auditOptions, findFaults });
+  return page.evaluate(runSteps, {
+    steps,
+    remainingPagesStep: REMAINING_PAGES,
+    auditOptions,
+    findFaults,
+  });
 }
