@@ -1,3 +1,5 @@
+// First, because react-native-web's lists keep the idle callback that they find on import.
+import './idleCallbacks';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { DOCUMENT_KEY } from '../src/services/document/documentPersistence';
@@ -15,11 +17,6 @@ import { vibration } from './adapters/vibration';
 import { loadFonts } from './loadFonts';
 import { PreviewWindow } from './PreviewWindow';
 import { createSampleDocument } from './sampleData';
-
-// On a phone an idle callback runs as soon as no other task is waiting. Chromium
-// can hold one back until the next touch, and Safari has none.
-window.requestIdleCallback = setTimeout;
-window.cancelIdleCallback = clearTimeout;
 
 async function startPreview() {
   const query = new URLSearchParams(window.location.search);
