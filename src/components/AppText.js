@@ -1,14 +1,9 @@
 // eslint-disable-next-line no-restricted-imports -- the one Text primitive
 import { Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { getLineHeight } from '../domain/textMetrics';
-import { fonts, textVariants } from '../theme/theme';
+import { getTextStyle } from '../theme/textStyles';
+import { textVariants } from '../theme/theme';
 
-// In a right-to-left layout both platforms mirror textAlign on Text.
-const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
-// The dots of a final ya and stacked diacritics extend this far past the font's
-// line box. Padding keeps them unclipped, and a negative margin cancels its size.
-const OVERHANG_RATIO = 0.06;
 const LATIN_BEFORE_ARABIC = /^[^a-zء-ي]*[a-z].*[ء-ي]/i;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
@@ -34,22 +29,19 @@ export function AppText({
   ...textProps
 }) {
   const { colors, variantScale } = useTheme();
-  const fontSize = size ?? textVariants[variant].size * variantScale;
-  const overhang = Math.ceil(fontSize * OVERHANG_RATIO);
-  const textStyle = {
+  const textStyle = getTextStyle({
     color: colors[color] ?? color,
-    fontFamily: isBold ? fonts.bold : fonts.regular,
-    fontSize,
-    lineHeight: getLineHeight(fontSize),
-    textAlign: TEXT_ALIGNMENTS[align],
-    paddingTop: overhang,
-    paddingBottom: overhang,
-    marginTop: -overhang,
-    marginBottom: -overhang,
-  };
+    fontSize: size ?? textVariants[variant].size * variantScale,
+    isBold,
+    align,
+  });
 
   return (
-    <Text allowFontScaling={false} style={[textStyle, style]} {...textProps}>
+    <Text
+      allowFontScaling={false}
+      style={style ? [textStyle, style] : textStyle}
+      {...textProps}
+    >
       {markReadingDirection(children)}
     </Text>
   );

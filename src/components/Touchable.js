@@ -1,11 +1,9 @@
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
-function getOpacity(isDisabled, isPressed) {
-  if (isDisabled) {
-    return 0.45;
-  }
-  return isPressed ? 0.65 : 1;
-}
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
 
 /** The base of every carer control. Speaker controls use TapTarget. */
 export function Touchable({ disabled = false, style, ...pressableProps }) {
@@ -15,7 +13,8 @@ export function Touchable({ disabled = false, style, ...pressableProps }) {
       disabled={disabled}
       style={({ pressed }) => [
         style,
-        { opacity: getOpacity(disabled, pressed) },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />
