@@ -1,4 +1,4 @@
-import { filterLog, sortNewestFirst } from './logSections';
+import { filterLog, sortNewestFirst } from './logRows';
 
 const HOUR_MS = 60 * 60 * 1000;
 const CORRECTION_INTERVAL_MS = 15 * 1000;

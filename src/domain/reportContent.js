@@ -1,6 +1,6 @@
 import { isLargeFontStep } from './layout/sizes';
 import { isBodyPartEntry, isUrgentEntry } from './logEntryKinds';
-import { sortNewestFirst } from './logSections';
+import { sortNewestFirst } from './logRows';
 import {
   findCorrectedEntryIds,
   PAIN_RANGE_DURATIONS_MS,

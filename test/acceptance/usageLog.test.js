@@ -9,7 +9,7 @@ import {
   getLocalTime,
 } from '../fixtures/logEntries';
 import { advanceTime, pressButton, pressRole } from '../support/interactions';
-import { listTexts, renderUsageLog } from '../support/usageLog';
+import { layOutLogList, listTexts, renderUsageLog } from '../support/usageLog';
 
 const LOG = [
   createTimedEntry({
@@ -34,12 +34,14 @@ const LOG = [
 describe('the list', () => {
   test('shows the newest message first', async () => {
     await renderUsageLog(LOG.slice(2));
+    await layOutLogList();
 
     expect(listTexts('log-text')).toEqual(['أريد ماء', 'قهوة', 'ألمي 8 من 10']);
   });
 
   test('heads each day with today, yesterday or its date', async () => {
     await renderUsageLog([LOG[0], LOG[1], LOG[4]]);
+    await layOutLogList();
 
     expect(listTexts('log-day')).toEqual(['اليوم', 'أمس', 'الثلاثاء، 5 يناير']);
   });
@@ -61,6 +63,7 @@ describe('the list', () => {
 
   test('gives only a pain entry a chip, in the colour of its level', async () => {
     await renderUsageLog(LOG.slice(2));
+    await layOutLogList();
 
     expect(screen.getByTestId('pain-chip')).toHaveTextContent('8/10');
     expect(screen.getByTestId('pain-chip')).toHaveStyle({

@@ -1,10 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../../components/DeleteButton';
 import { PhrasePicture } from '../../components/PhrasePicture';
 import { Fill, Row } from '../../components/Flex';
 import { Touchable } from '../../components/Touchable';
@@ -77,8 +76,7 @@ export const PhraseRow = memo(function PhraseRowView({
           </Details>
         </Fill>
       </EditTarget>
-      <IconButton
-        Icon={Trash}
+      <DeleteButton
         label={labels.formatDeleteLabel(textAr)}
         onPress={() => onDelete(phrase)}
       />

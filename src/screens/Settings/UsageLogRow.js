@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useMemo } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { useAppState, useSetting } from '../../context/useAppState';
-import { countEntriesOnDay } from '../../domain/logSections';
+import { countEntriesOnDay } from '../../domain/logRows';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { strings } from '../../i18n/strings';
 

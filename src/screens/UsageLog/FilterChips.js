@@ -1,5 +1,5 @@
 import { ChipGroup } from '../../components/ChipGroup';
-import { LOG_FILTERS } from '../../domain/logSections';
+import { LOG_FILTERS } from '../../domain/logRows';
 import { strings } from '../../i18n/strings';
 
 const { ar, en } = strings.usageLog;

@@ -1,12 +1,16 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useMemo, useState } from 'react';
-import { SectionList } from 'react-native';
+import { FlatList } from 'react-native';
 import { Button } from '../../components/Button';
 import { useCarerContentStyle } from '../../components/CarerFrame';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Flex';
 import { UnreadDataNotice } from '../../components/UnreadDataNotice';
-import { filterLog, groupLogByDay } from '../../domain/logSections';
+import {
+  filterLog,
+  getDayPosition,
+  sortNewestFirst,
+} from '../../domain/logRows';
 import {
   findCorrectedEntryIds,
   selectPainReadings,
@@ -23,15 +27,15 @@ const { ar, en } = strings.usageLog;
 
 const FILTERS_WITH_CHART = ['all', 'pain'];
 
-// The first render holds only the cells that fill a phone's screen.
-const INITIAL_CELL_COUNTS = { withChart: 4, withoutChart: 8 };
+// Two rows fit whole below the chart. The others render as the screen slides in.
+const INITIAL_ROW_COUNT = 2;
 
 export function LogList({ log, onDelete }) {
   const [filter, setFilter] = useState('all');
   const now = useCurrentTime();
   const contentStyle = useCarerContentStyle();
-  const sections = useMemo(
-    () => groupLogByDay(filterLog(log, filter)),
+  const rows = useMemo(
+    () => sortNewestFirst(filterLog(log, filter)),
     [log, filter],
   );
   const painReadings = useMemo(() => selectPainReadings(log, now), [log, now]);
@@ -39,21 +43,28 @@ export function LogList({ log, onDelete }) {
   const hasChart =
     painReadings.week.length > 0 && FILTERS_WITH_CHART.includes(filter);
 
-  return (
-    <SectionList
-      sections={sections}
-      renderItem={({ item, index, section }) => (
+  function renderRow({ item: { entry }, index }) {
+    const { dayStart, isFirst, isLast } = getDayPosition(rows, index);
+    return (
+      <>
+        {isFirst && <DayHeading dayStart={dayStart} now={now} />}
         <LogRow
-          entry={item}
-          isCorrected={correctedIds.has(item.id)}
-          isFirst={index === 0}
-          isLast={index === section.data.length - 1}
+          entry={entry}
+          isCorrected={correctedIds.has(entry.id)}
+          isFirst={isFirst}
+          isLast={isLast}
           onDelete={onDelete}
         />
-      )}
-      renderSectionHeader={({ section }) => (
-        <DayHeading dayStart={section.dayStart} now={now} />
-      )}
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="log-list"
+      data={rows}
+      keyExtractor={row => row.entry.id}
+      renderItem={renderRow}
       ListHeaderComponent={
         <Column $gap={12}>
           <UnreadDataNotice />
@@ -78,14 +89,9 @@ export function LogList({ log, onDelete }) {
         </EmptyState>
       }
       contentContainerStyle={contentStyle}
-      initialNumToRender={
-        hasChart
-          ? INITIAL_CELL_COUNTS.withChart
-          : INITIAL_CELL_COUNTS.withoutChart
-      }
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={4}
       windowSize={5}
-      stickySectionHeadersEnabled={false}
     />
   );
 }

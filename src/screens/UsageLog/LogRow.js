@@ -4,17 +4,16 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Star from 'lucide-react-native/icons/star';
-import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { EnglishLine } from '../../components/EnglishLine';
 import { IconBadge } from '../../components/IconBadge';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Fill, Row } from '../../components/Flex';
 import { getEntryKind } from '../../domain/logEntryKinds';
-import { getEntryType } from '../../domain/logSections';
+import { getEntryType } from '../../domain/logRows';
 import { findEnglishText } from '../../domain/phraseCatalog';
 import { strings } from '../../i18n/strings';
 import { radii } from '../../theme/theme';
@@ -102,9 +101,8 @@ export const LogRow = memo(function LogRow({
         </Details>
       </Content>
       {kind === 'pain' && <PainChip level={entry.painLevel} />}
-      <IconButton
+      <DeleteButton
         testID="log-delete"
-        Icon={Trash}
         label={ar.formatDeleteLabel(entry.text, date)}
         onPress={() => onDelete(entry)}
       />

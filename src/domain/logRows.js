@@ -11,10 +11,16 @@ export function filterLog(log, filter) {
     : log.filter(entry => getEntryType(entry) === filter);
 }
 
+function getDayBounds(time) {
+  return {
+    dayStart: new Date(time).setHours(0, 0, 0, 0),
+    dayEnd: new Date(time).setHours(24, 0, 0, 0),
+  };
+}
+
 /** Counts the entries on the local day of `time` (epoch milliseconds). */
 export function countEntriesOnDay(log, time) {
-  const dayStart = new Date(time).setHours(0, 0, 0, 0);
-  const dayEnd = new Date(time).setHours(24, 0, 0, 0);
+  const { dayStart, dayEnd } = getDayBounds(time);
   return log.filter(entry => {
     const entryTime = Date.parse(entry.spokenAt);
     return entryTime >= dayStart && entryTime < dayEnd;
@@ -31,18 +37,12 @@ export function sortNewestFirst(log) {
     .sort((a, b) => b.time - a.time || b.index - a.index);
 }
 
-/** Returns one `{ key, dayStart, data }` per local day, newest first. */
-export function groupLogByDay(log) {
-  const sections = [];
-  let section = null;
-
-  for (const { entry, time } of sortNewestFirst(log)) {
-    if (section === null || time < section.dayStart) {
-      const dayStart = new Date(time).setHours(0, 0, 0, 0);
-      section = { key: String(dayStart), dayStart, data: [] };
-      sections.push(section);
-    }
-    section.data.push(entry);
-  }
-  return sections;
+/** Takes a sortNewestFirst result, and tells where `rows[index]` is within its local day. */
+export function getDayPosition(rows, index) {
+  const { dayStart, dayEnd } = getDayBounds(rows[index].time);
+  return {
+    dayStart,
+    isFirst: index === 0 || rows[index - 1].time >= dayEnd,
+    isLast: index === rows.length - 1 || rows[index + 1].time < dayStart,
+  };
 }
