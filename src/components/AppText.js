@@ -4,6 +4,8 @@ import { useTheme } from 'styled-components/native';
 import { getTextStyle } from '../theme/textStyles';
 import { textVariants } from '../theme/theme';
 
+// In a right-to-left layout both platforms mirror textAlign on Text.
+const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
 const LATIN_BEFORE_ARABIC = /^[^a-zء-ي]*[a-z].*[ء-ي]/i;
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
@@ -33,13 +35,12 @@ export function AppText({
     color: colors[color] ?? color,
     fontSize: size ?? textVariants[variant].size * variantScale,
     isBold,
-    align,
   });
 
   return (
     <Text
       allowFontScaling={false}
-      style={style ? [textStyle, style] : textStyle}
+      style={[textStyle, { textAlign: TEXT_ALIGNMENTS[align] }, style]}
       {...textProps}
     >
       {markReadingDirection(children)}

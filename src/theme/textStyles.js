@@ -2,15 +2,13 @@ import { StyleSheet } from 'react-native';
 import { getLineHeight } from '../domain/textMetrics';
 import { fonts } from './theme';
 
-// In a right-to-left layout both platforms mirror textAlign on Text.
-const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
 // The dots of a final ya and stacked diacritics extend this far past the font's
 // line box. Padding keeps them unclipped, and a negative margin cancels its size.
 const OVERHANG_RATIO = 0.06;
 
 const stylesByKey = new Map();
 
-function createTextStyle({ color, fontSize, isBold, align }) {
+function createTextStyle({ color, fontSize, isBold }) {
   const overhang = Math.ceil(fontSize * OVERHANG_RATIO);
   return StyleSheet.create({
     text: {
@@ -18,7 +16,6 @@ function createTextStyle({ color, fontSize, isBold, align }) {
       fontFamily: isBold ? fonts.bold : fonts.regular,
       fontSize,
       lineHeight: getLineHeight(fontSize),
-      textAlign: TEXT_ALIGNMENTS[align],
       paddingTop: overhang,
       paddingBottom: overhang,
       marginTop: -overhang,
@@ -28,10 +25,10 @@ function createTextStyle({ color, fontSize, isBold, align }) {
 }
 
 /** Returns the same object for equal arguments, so that the renderer skips comparing it. */
-export function getTextStyle({ color, fontSize, isBold, align }) {
-  const key = `${color} ${fontSize} ${isBold} ${align}`;
+export function getTextStyle({ color, fontSize, isBold }) {
+  const key = `${color} ${fontSize} ${isBold}`;
   if (!stylesByKey.has(key)) {
-    stylesByKey.set(key, createTextStyle({ color, fontSize, isBold, align }));
+    stylesByKey.set(key, createTextStyle({ color, fontSize, isBold }));
   }
   return stylesByKey.get(key);
 }

@@ -60,3 +60,9 @@ test('the sound check plays a real clip to its end', async ({ page }) => {
     'اكتمل التشغيل',
   );
 });
+
+test('the title is aligned right, as on a phone', async ({ page }) => {
+  const title = page.getByRole('heading', { name: 'الإعدادات' });
+
+  await expect(title).toHaveCSS('text-align', 'right');
+});
