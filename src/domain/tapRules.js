@@ -81,17 +81,28 @@ export function isIntendedTap(tap, earlierTaps) {
   );
 }
 
+function isSlowPress(tap) {
+  return tap.endTime - tap.startTime >= DEBOUNCE_INTERVAL_MS;
+}
+
 /** Whether `tap` is a slow press or a resting hand, which may lose contact and land again. */
 export function isHeldContact(tap, earlierTaps) {
+  return isSlowPress(tap) || isRestingContact(tap, earlierTaps);
+}
+
+/** Whether `tap` is `earlierContact` landing again. */
+export function isResumedContact(tap, earlierContact) {
   return (
-    tap.endTime - tap.startTime >= DEBOUNCE_INTERVAL_MS ||
-    isRestingContact(tap, earlierTaps)
+    isWithinReleaseGap(tap, earlierContact) && isSameTarget(tap, earlierContact)
   );
 }
 
-/** Whether `tap` is one of `heldContacts` landing again. */
-export function isResumedContact(tap, heldContacts) {
-  return heldContacts.some(
-    contact => isWithinReleaseGap(tap, contact) && isSameTarget(tap, contact),
-  );
+/** A slow press lasts through each loss of contact, until `ignoredTap` ends. */
+export function extendSlowPress(earlierTap, ignoredTap) {
+  const isSamePress =
+    [earlierTap, ignoredTap].some(isSlowPress) &&
+    isResumedContact(ignoredTap, earlierTap);
+  return isSamePress
+    ? { ...earlierTap, endTime: ignoredTap.endTime }
+    : earlierTap;
 }

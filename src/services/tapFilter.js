@@ -1,5 +1,6 @@
 import {
   DEBOUNCE_INTERVAL_MS,
+  extendSlowPress,
   isHeldContact,
   isIntendedTap,
   isResumedContact,
@@ -17,11 +18,16 @@ export function createTapFilter() {
   let heldContacts = [];
 
   function acceptTap(tap) {
-    const isResumed = isResumedContact(tap, heldContacts);
+    const isResumed = heldContacts.some(contact =>
+      isResumedContact(tap, contact),
+    );
     if (isResumed || isHeldContact(tap, acceptedTaps)) {
       heldContacts = appendRecentTap(heldContacts, tap);
     }
     if (isResumed || !isIntendedTap(tap, acceptedTaps)) {
+      acceptedTaps = acceptedTaps.map(acceptedTap =>
+        extendSlowPress(acceptedTap, tap),
+      );
       return false;
     }
     acceptedTaps = appendRecentTap(acceptedTaps, tap);

@@ -182,6 +182,23 @@ describe('slow and drifting presses', () => {
     expect(speaker.calls).toEqual([]);
   });
 
+  test('a knuckle that lands on No during a resumed press on Yes says nothing', async () => {
+    const { speaker } = await renderApp();
+    await holdElement(getButton('نعم'), 1000);
+    await advanceTime(50);
+    await fireTouch(getButton('نعم'), 'down');
+    await advanceTime(500);
+
+    await fireTouch(getButton('لا'), 'down');
+    await advanceTime(500);
+    await fireTouch(getButton('نعم'), 'up');
+    await fireTouch(getButton('لا'), 'up');
+
+    expect(speaker.calls).toMatchObject([
+      { audioSource: 'standard/answer_yes.mp3' },
+    ]);
+  });
+
   test('a press that drifts from Yes onto No and bounces there says only Yes', async () => {
     const { speaker } = await renderApp();
     const driftedPosition = { ...SAME_POSITION, x: -35 };
