@@ -26,6 +26,7 @@ function mergeMedia(phrase, lostPhrase) {
     : [phrase, lostPhrase];
   return {
     ...phrase,
+    updatedAt: later.updatedAt,
     picture: selectMedia(later.picture, earlier.picture),
     recording: selectMedia(later.recording, earlier.recording),
   };
@@ -35,7 +36,10 @@ function mergeMedia(phrase, lostPhrase) {
 function mergePhrasesByText(currentPhrases, lostPhrases) {
   const phrases = [...currentPhrases];
   const textKeys = phrases.map(phrase => getPhraseTextKey(phrase.textAr));
-  for (const lostPhrase of lostPhrases) {
+  const latestFirstPhrases = [...lostPhrases].sort(
+    (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+  );
+  for (const lostPhrase of latestFirstPhrases) {
     const textKey = getPhraseTextKey(lostPhrase.textAr);
     const index = textKeys.indexOf(textKey);
     if (index === -1) {

@@ -56,6 +56,25 @@ describe('a lost phrase that the carer typed again', () => {
     expect(phrases).toMatchObject([{ recording }]);
   });
 
+  test.each([1, 4])(
+    'gets the later of the recordings of days 2 and 3 if it dates from day %i',
+    day => {
+      const createVersion = (versionDay, recording) =>
+        createTeaPhrase(`day${versionDay}`, {
+          updatedAt: `2027-01-0${versionDay}T10:00:00.000Z`,
+          recording,
+        });
+      const recording = { ...RECORDING, fileName: 'voice0002.m4a' };
+
+      const phrases = restorePhrases(
+        [createVersion(day, null)],
+        [createVersion(2, RECORDING), createVersion(3, recording)],
+      );
+
+      expect(phrases).toMatchObject([{ recording }]);
+    },
+  );
+
   test('is restored once after both copies were lost', () => {
     const lostPhrases = [createTeaPhrase('lost'), createTeaPhrase('retyped')];
 
