@@ -13,6 +13,9 @@ function listLocalVoices() {
 export const deviceSpeech = {
   async listOfflineVoices() {
     await voicesLoaded;
+    // A native module answers in a later task. An answer within the click would
+    // make React render a screen's deferred content before its title shows.
+    await new Promise(resolve => setTimeout(resolve));
     return listLocalVoices().map(voice => ({
       id: voice.voiceURI,
       language: voice.lang,
