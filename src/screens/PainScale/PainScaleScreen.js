@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { PagedGrid } from '../../components/speaker/PagedGrid';
 import { getPageItems } from '../../domain/layout/gridLayout';
 import { computePainGrid } from '../../domain/layout/keyLayout';
-import { MAX_PAIN_LEVEL } from '../../domain/limits';
+import { MAX_PAIN_LEVEL, MIN_PAIN_LEVEL } from '../../domain/limits';
 import { PAIN_MESSAGES } from '../../domain/phraseCatalog';
 import { useFrameLayout } from '../../hooks/useFrameLayout';
 import { useSectionChange } from '../../hooks/useSectionChange';
@@ -40,8 +40,8 @@ export function PainScaleScreen() {
           picture: <PainPagerIcon level={MAX_PAIN_LEVEL} />,
         }
       : {
-          text: formatRange(1, levels.at(-1)),
-          picture: <PainPagerIcon level={1} />,
+          text: formatRange(MIN_PAIN_LEVEL, levels.at(-1)),
+          picture: <PainPagerIcon level={MIN_PAIN_LEVEL} />,
         };
   }
 
