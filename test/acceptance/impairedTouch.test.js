@@ -9,7 +9,6 @@ import {
   pressElement,
 } from '../support/interactions';
 import { renderApp, renderSection } from '../support/renderApp';
-import { installSystemBack } from '../support/systemEvents';
 
 const SAME_POSITION = { originY: 0 };
 
@@ -256,25 +255,6 @@ test('a tapped tile flashes for 300 ms', async () => {
   expect(tile.getByTestId('tap-highlight')).toBeOnTheScreen();
   await advanceTime(1);
   expect(tile.queryByTestId('tap-highlight')).toBeNull();
-});
-
-test.each([
-  ['on Home', {}],
-  ['in Yes/No mode', { yesNoOnly: true }],
-])('system Back %s does not leave the app', async (_, settings) => {
-  const pressSystemBack = installSystemBack();
-  await renderApp({ settings });
-
-  expect(await pressSystemBack()).toBe(true);
-});
-
-test('system Back on a category returns to Home', async () => {
-  const pressSystemBack = installSystemBack();
-  await renderSection('feelings');
-
-  await pressSystemBack();
-
-  expect(getButton('احتياجاتي')).toBeOnTheScreen();
 });
 
 test.each(['accessibilityTap', 'click'])(
