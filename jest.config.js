@@ -39,7 +39,7 @@ module.exports = {
     // The acceptance checks, and the suites whose behaviour depends on the platform.
     createPlatformProject(
       'ios',
-      '{acceptanceChecks*,accessibility,impairedTouch,phraseEditor,soundCheck}',
+      '{acceptanceChecks*,accessibility,impairedTouch,phraseEditor,soundCheck,systemBack}',
     ),
     {
       displayName: 'node',
